@@ -1,0 +1,13 @@
+const { getDefaultConfig } = require("expo/metro-config");
+
+const config = getDefaultConfig(__dirname);
+
+// EXPO_PUBLIC_ values are inlined into cached modules. Without this a release
+// build could reuse the scripted store of an earlier trial build.
+config.cacheVersion = JSON.stringify(
+  Object.entries(process.env)
+    .filter(([name]) => name.startsWith("EXPO_PUBLIC_"))
+    .sort(),
+);
+
+module.exports = config;

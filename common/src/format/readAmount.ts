@@ -1,0 +1,80 @@
+import { isCurrency } from "./currencies";
+
+export type DecimalMark = "." | ",";
+
+/** The amount that a line means under each decimal mark that fits it. */
+export type Readings = Partial<Record<DecimalMark, string>>;
+
+const DIGIT = /\p{Nd}/u;
+const DIRECTION_MARKS =
+  /[\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
+const NUMBER = /^(\D*?)((?:(?<!\p{L})[.,])?\d(?:[\d.,' ]*\d)?)(\D*)$/u;
+
+/** Unicode gives every script's digits a run of ten, in order. */
+const valueOfDigit = (digit: string): string => {
+  const code = digit.codePointAt(0) ?? 0;
+  let zero = code;
+  while (DIGIT.test(String.fromCodePoint(zero - 1))) zero -= 1;
+  return String((code - zero) % 10);
+};
+
+const toAscii = (line: string): string =>
+  line
+    .replace(DIRECTION_MARKS, "")
+    .replace(/(?![0-9])\p{Nd}/gu, valueOfDigit)
+    .replace(/[−–—‐‑－]/g, "-")
+    .replace(/[’‘ʼ`´٬]/g, "'")
+    .replace(/[٫．]/g, ".")
+    .replace(/，/g, ",")
+    .replace(/[^\S\t]/g, " ")
+    .trim()
+    // Spreadsheets quote a cell that holds their delimiter.
+    .replace(/^"(.*)"$/, "$1")
+    // "5,-" and "500/-" are whole amounts, not negative ones.
+    .replace(/(\d)([.,]-{1,2}|\/-)(?=\D*$)/, "$1");
+
+/** The sign that the text around a number gives it, if that text is only sign and currency. */
+const signOf = (before: string, after: string): "" | "-" | undefined => {
+  const isBracketed = before.includes("(") && after.includes(")");
+  const around = isBracketed
+    ? `${before.replace("(", "")}\n${after.replace(")", "")}`
+    : `${before}\n${after}`;
+  const signs = around.match(/[+-]/g) ?? [];
+  if (signs.length + (isBracketed ? 1 : 0) > 1) return undefined;
+
+  const words = around.split(/[+\-\n]/).map((word) => word.trim());
+  if (!words.every((word) => word === "" || isCurrency(word))) return undefined;
+  return isBracketed || signs[0] === "-" ? "-" : "";
+};
+
+const STANDARD_GROUPS = /^[1-9]\d{0,2}(\D)\d{3}(\1\d{3})*$/;
+const LAKH_GROUPS = /^[1-9]\d?(\D)(\d{2}\1)+\d{3}$/;
+
+const readWith = (number: string, mark: DecimalMark): string | undefined => {
+  const [whole = "", fraction, ...more] = number.split(mark);
+  const isWhole =
+    /^\d*$/.test(whole) ||
+    STANDARD_GROUPS.test(whole) ||
+    LAKH_GROUPS.test(whole);
+  if (!isWhole || more.length > 0 || /\D/.test(fraction ?? ""))
+    return undefined;
+
+  const digits = whole.replace(/\D/g, "").replace(/^0+/, "") || "0";
+  return fraction ? `${digits}.${fraction}` : digits;
+};
+
+export const hasAnyDigit = (line: string): boolean => DIGIT.test(line);
+
+/** Reads one line of pasted text. No readings means that it is not an amount. */
+export const readAmount = (line: string): Readings => {
+  const [, before = "", number, after = ""] = NUMBER.exec(toAscii(line)) ?? [];
+  // "12." is typed for 12; the mark belongs to the number, not to a currency.
+  const sign = signOf(before, after.replace(/^[.,](?=\s|$)/, ""));
+  if (number === undefined || sign === undefined) return {};
+
+  const [withPoint, withComma] = [readWith(number, "."), readWith(number, ",")];
+  return {
+    ".": withPoint && sign + withPoint,
+    ",": withComma && sign + withComma,
+  };
+};

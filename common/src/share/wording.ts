@@ -1,0 +1,16 @@
+import type { Fault } from "../tape/value";
+
+/** Words that a tape carries wherever it goes: screen, text, image, page. */
+export const FAULT_REASONS: Record<Fault, string> = {
+  divideByZero: "Can't divide by zero",
+  overflow: "Larger than 15 digits",
+  noSuchRoot: "This root doesn't exist",
+  fractionalPowerOfNegative: "A negative number has no fractional power",
+  zeroToNegativePower: "Zero has no negative power",
+  undefinedTangent: "The tangent of this angle doesn't exist",
+};
+
+export const SUBTOTAL = "Subtotal";
+
+export const itemCountLabel = (count: number): string =>
+  count === 1 ? "1 item" : `${count} items`;

@@ -1,0 +1,40 @@
+import type { Line } from "./line";
+
+export const LIMITS = {
+  lines: 10_000,
+  functionLines: 500,
+  /** Android cannot read back a stored value of 2 MB. */
+  bytes: 1_800_000,
+  commentLength: 200,
+  nameLength: 60,
+  idLength: 64,
+} as const;
+
+export type Limit = "lines" | "functionLines" | "bytes";
+
+/** How much of each limit a sheet has used. */
+export type Usage = Record<Limit, number>;
+
+const NOT_ASCII = /[\u0080-\uffff]/g;
+
+/** The UTF-8 size of a line in a JSON array. */
+export const bytesOfLine = (line: Line): number => {
+  const json = JSON.stringify(line);
+  let bytes = json.length + 1;
+  for (const unit of json.match(NOT_ASCII) ?? []) {
+    const isSurrogate = unit >= "\ud800" && unit <= "\udfff";
+    bytes += unit < "\u0800" || isSurrogate ? 1 : 2;
+  }
+  return bytes;
+};
+
+/** The first limit that is passed. A closing `=` always fits. */
+export const passedLimit = (usage: Usage, last?: Line): Limit | undefined => {
+  const closing = last?.op === "=" ? last : undefined;
+  if (usage.lines - (closing ? 1 : 0) > LIMITS.lines) return "lines";
+  if (usage.functionLines > LIMITS.functionLines) return "functionLines";
+  const closingBytes = closing
+    ? bytesOfLine({ ...closing, comment: undefined })
+    : 0;
+  return usage.bytes - closingBytes > LIMITS.bytes ? "bytes" : undefined;
+};

@@ -1,0 +1,50 @@
+import { padded } from "../format/formatNumber";
+import { type Line, splitFunction } from "../tape/line";
+import { type Step, stepsOf } from "../tape/results";
+import type { Tape } from "../tape/tape";
+import { ERROR, toOperand, toStored } from "../tape/value";
+
+const BYTE_ORDER_MARK = "\ufeff";
+const HEADER = "index,operator,operand,result,comment,highlight";
+const MIN_PLACES = 2;
+
+const ASCII_OPERATORS: Record<Line["op"], string> = {
+  start: "start",
+  "+": "+",
+  "−": "-",
+  "×": "*",
+  "÷": "/",
+  "=": "=",
+};
+
+const quoted = (text: string): string =>
+  /[",;\t\r\n]/.test(text) ? `"${text.replace(/"/g, '""')}"` : text;
+
+/** A spreadsheet would run a comment that starts like a formula. */
+const asText = (comment: string): string =>
+  /^[=+\-@\t\r\n]/.test(comment) ? `'${comment}` : comment;
+
+const operandCell = ({ op, operand, fn }: Line): string => {
+  if (op === "=") return "";
+  if (!fn) return padded(toOperand(operand), MIN_PLACES);
+
+  const [name, parameter] = splitFunction(fn);
+  if (name === "percent") return `${operand}%`;
+  return `${name}(${operand}${parameter && `, ${parameter}`})`;
+};
+
+const recordOf = ({ index, line, after }: Step): string => {
+  const result = toStored(after);
+  return [
+    index + 1,
+    ASCII_OPERATORS[line.op],
+    quoted(operandCell(line)),
+    result === ERROR ? result : padded(result, MIN_PLACES),
+    quoted(asText(line.comment ?? "")),
+    line.highlight ?? "",
+  ].join(",");
+};
+
+/** RFC 4180, with a dot decimal and no grouping whatever the sheet's format. */
+export const sheetCsv = (tape: Tape): string =>
+  `${BYTE_ORDER_MARK}${[HEADER, ...stepsOf(tape).map(recordOf)].join("\r\n")}\r\n`;

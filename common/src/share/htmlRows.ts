@@ -1,0 +1,46 @@
+import escapeHtml from "escape-html";
+
+import type { NumberFormat } from "../format/numberFormat";
+import type { DisplayRow } from "./rows";
+
+const DIRECTION_CONTROLS = /[\u202a-\u202e\u2066-\u2069]/g;
+
+/** Parsers drop a NUL, and tools take a file that has one for binary. */
+export const textHtml = (text: string): string =>
+  escapeHtml(text).replaceAll("\0", "\ufffd");
+
+/** Without the controls that could show the digits after them backwards. */
+export const undirected = (text: string): string =>
+  text.replace(DIRECTION_CONTROLS, "");
+
+/** Figures are forced left to right; only the symbol keeps its own direction. */
+export const figureHtml = (figure: string, format: NumberFormat): string => {
+  const text = undirected(figure);
+  const symbol = undirected(format.symbol);
+  const at = symbol ? text.indexOf(symbol) : -1;
+  if (at < 0) return textHtml(text);
+  return `${textHtml(text.slice(0, at))}<bdi>${textHtml(symbol)}</bdi>${textHtml(text.slice(at + symbol.length))}`;
+};
+
+const span = (name: string, html: string): string =>
+  html && `<span class="${name}">${html}</span>`;
+
+export const rowHtml = (row: DisplayRow, format: NumberFormat): string => {
+  const { kind, highlight, isAlarming, amount, reason, comment } = row;
+  const classes =
+    kind + (highlight ? ` ${highlight}` : "") + (isAlarming ? " alarming" : "");
+  const operand =
+    figureHtml(row.operand, format) +
+    (amount && ` <small>(${figureHtml(amount, format)})</small>`);
+  return (
+    `<li class="${classes}">` +
+    span("operator", row.operator) +
+    span("label", row.label) +
+    span("operand", operand) +
+    span("result", figureHtml(row.result, format)) +
+    (reason && `<p class="reason">${textHtml(reason)}</p>`) +
+    (comment && `<p class="comment" dir="auto">${textHtml(comment)}</p>`) +
+    (highlight ? span("unseen", `Highlighted ${highlight}`) : "") +
+    "</li>"
+  );
+};

@@ -1,0 +1,11 @@
+import { Router } from "express";
+
+import type { LinkStore } from "../../database/links";
+import { keepPrivate } from "../../http/headers";
+
+/** Healthy means that the database answers too. */
+export const healthRouter = (store: LinkStore): Router =>
+  Router().get("/", keepPrivate, async (_request, response) => {
+    await store.ping();
+    response.json({ status: "ok" });
+  });

@@ -1,0 +1,25 @@
+import type { Snapshot } from "@paper-tape/common/share/snapshot";
+import { stepsOf } from "@paper-tape/common/tape/results";
+import { tapeOf } from "@paper-tape/common/tape/tape";
+import { toStored } from "@paper-tape/common/tape/value";
+
+import type { LinkRow } from "../../database/connect";
+import { inSlices, nextTurn } from "../../slices";
+
+/** A snapshot's JSON, with each line's result worked out from the operands. */
+export const toStoredJson = async (snapshot: Snapshot): Promise<string> => {
+  await nextTurn();
+  const tape = tapeOf(snapshot.lines);
+  const lines = await inSlices(snapshot.lines.length, (from, to) =>
+    stepsOf(tape, from, to).map(({ line, after }) =>
+      JSON.stringify({ ...line, result: toStored(after) }),
+    ),
+  );
+  await nextTurn();
+  const { name, format } = snapshot;
+  return `{"name":${JSON.stringify(name)},"lines":[${lines.join()}],"format":${JSON.stringify(format)}}`;
+};
+
+/** An answer that holds the stored snapshot, which goes out unparsed. */
+export const answerJson = (link: LinkRow, fields: object): string =>
+  `{"snapshot":${link.snapshot},${JSON.stringify({ version: link.version, ...fields }).slice(1)}`;

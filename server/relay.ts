@@ -13,7 +13,7 @@ const STOP_GRACE_MS = 8000;
 type Relay = { port: number; stop: () => Promise<void> };
 
 export const startRelay = async (config: Config): Promise<Relay> => {
-  const db = await openDatabase(config).catch(
+  const connection = await openDatabase(config).catch(
     (cause: NodeJS.ErrnoException) => {
       const place = config.DATABASE_URL ? "at DATABASE_URL" : "in DATA_DIR";
       throw new Error(
@@ -21,7 +21,7 @@ export const startRelay = async (config: Config): Promise<Relay> => {
       );
     },
   );
-  const server = createServer(createApp(config, new LinkStore(db)));
+  const server = createServer(createApp(config, new LinkStore(connection)));
   await once(server.listen(config.PORT, config.HOST), "listening").catch(
     (cause: Error) => {
       throw new Error(`Choose another PORT or HOST: ${cause.message}`);
@@ -33,7 +33,7 @@ export const startRelay = async (config: Config): Promise<Relay> => {
     setInterval(() => server.closeIdleConnections(), 50).unref();
     setTimeout(() => server.closeAllConnections(), STOP_GRACE_MS).unref();
     await once(server.close(), "close");
-    await db.destroy();
+    await connection.db.destroy();
   };
   return { port: (server.address() as AddressInfo).port, stop };
 };

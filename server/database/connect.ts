@@ -28,20 +28,31 @@ export type LinkRow = {
 
 export type Database = Kysely<{ links: LinkRow }>;
 
+/** `wipe` clears what deleted rows have left in the database's own files. */
+type Engine = { dialect: Dialect; wipe?: () => void };
+export type Connection = { db: Database; wipe: Engine["wipe"] };
+
 /** Under the app's 10 s, so that it hears of the failure. */
 const POSTGRES_TIMEOUT_MS = 8000;
+/** Waiting for another process's lock, such as a backup's, blocks every request. */
+const SQLITE_WAIT_MS = 150;
 
-const sqliteDialect = (dataDir: string): Dialect => {
+const sqliteEngine = (dataDir: string): Engine => {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  const database = new Sqlite(join(dataDir, "relay.sqlite"));
+  const database = new Sqlite(join(dataDir, "relay.sqlite"), {
+    timeout: SQLITE_WAIT_MS,
+  });
   database.pragma("journal_mode = WAL");
   // An acknowledged write survives a power cut, and a stopped link is wiped.
   database.pragma("synchronous = FULL");
   database.pragma("secure_delete = ON");
-  return new SqliteDialect({ database });
+  return {
+    dialect: new SqliteDialect({ database }),
+    wipe: () => database.pragma("wal_checkpoint(TRUNCATE)"),
+  };
 };
 
-const postgresDialect = (connectionString: string): Dialect => {
+const postgresEngine = (connectionString: string): Engine => {
   const pool = new Pool({
     connectionString,
     connectionTimeoutMillis: POSTGRES_TIMEOUT_MS,
@@ -51,18 +62,17 @@ const postgresDialect = (connectionString: string): Dialect => {
   // speaks for idle ones; a busy one fails its query too, which is logged.
   pool.on("error", (error) => logFailure("an idle connection", error));
   pool.on("connect", (client) => client.on("error", () => undefined));
-  return new PostgresDialect({ pool });
+  return { dialect: new PostgresDialect({ pool }) };
 };
 
 /** Connects, and brings the tables up to date. */
-export const openDatabase = async (config: Config): Promise<Database> => {
-  const db: Database = new Kysely({
-    dialect: config.DATABASE_URL
-      ? postgresDialect(config.DATABASE_URL)
-      : sqliteDialect(config.DATA_DIR),
-  });
+export const openDatabase = async (config: Config): Promise<Connection> => {
+  const { dialect, wipe } = config.DATABASE_URL
+    ? postgresEngine(config.DATABASE_URL)
+    : sqliteEngine(config.DATA_DIR);
+  const db: Database = new Kysely({ dialect });
   const provider = { getMigrations: () => Promise.resolve(MIGRATIONS) };
   const { error } = await new Migrator({ db, provider }).migrateToLatest();
   if (error) throw error;
-  return db;
+  return { db, wipe };
 };

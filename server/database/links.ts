@@ -1,4 +1,4 @@
-import type { Database, LinkRow } from "./connect";
+import type { Connection, Database, LinkRow } from "./connect";
 
 /** The shape of the JSON in `snapshot`. */
 const FORMAT_VERSION = 1;
@@ -8,7 +8,13 @@ type LinkHead = Pick<LinkRow, "version" | "owner_hash" | "edit_hash">;
 
 /** Every query of the relay. Each is one statement, and so atomic. */
 export class LinkStore {
-  constructor(private readonly db: Database) {}
+  private readonly db: Database;
+  private readonly wipe: Connection["wipe"];
+
+  constructor({ db, wipe }: Connection) {
+    this.db = db;
+    this.wipe = wipe;
+  }
 
   async ping(): Promise<void> {
     await this.db.selectFrom("links").select("version").limit(1).execute();
@@ -73,5 +79,6 @@ export class LinkStore {
 
   async remove(id: string): Promise<void> {
     await this.db.deleteFrom("links").where("id", "=", id).execute();
+    this.wipe?.();
   }
 }

@@ -1,12 +1,14 @@
 import { LIMITS } from "@paper-tape/common/tape/limits";
+import { lineSchema } from "@paper-tape/common/tape/schema";
 import { type Request, text } from "express";
 import type { z } from "zod";
 
 import { nextTurn } from "../slices";
-import { Refusal } from "./errors";
+import { Refusal, TOO_LARGE } from "./errors";
 
 /** Room for what a sender may add to each line, such as its result. */
 const SPARE_BYTES_PER_LINE = 70;
+const MAX_VALUES = LIMITS.lines * 16;
 
 /** Only collects the text: `parseBody` parses it when its turn comes. */
 export const collectBody = text({
@@ -14,10 +16,34 @@ export const collectBody = text({
   limit: LIMITS.bytes + LIMITS.lines * SPARE_BYTES_PER_LINE,
 });
 
+/** JSON.parse takes half a second over a body of nothing but brackets. */
+const hasTooManyValues = (json: string): boolean => {
+  let values = 0;
+  let isInString = false;
+  for (let at = 0; at < json.length && values <= MAX_VALUES; at += 1) {
+    const character = json[at];
+    if (character === '"') isInString = !isInString;
+    else if (isInString) at += character === "\\" ? 1 : 0;
+    else if (character === "," || character === "[" || character === "{")
+      values += 1;
+  }
+  return values > MAX_VALUES;
+};
+
+/** Only the first flaw is reported, and listing 10,000 of them is slow. */
+const cutAfterFirstBadLine = (json: unknown): void => {
+  const lines = (json as { snapshot?: { lines?: unknown } } | null)?.snapshot
+    ?.lines;
+  if (!Array.isArray(lines)) return;
+  const bad = lines.findIndex((line) => !lineSchema.safeParse(line).success);
+  if (bad >= 0) lines.length = bad + 1;
+};
+
 const jsonOf = ({ body }: Request): unknown => {
   if (typeof body !== "string") {
     throw new Refusal(400, "The request needs a body of application/json.");
   }
+  if (hasTooManyValues(body)) throw new Refusal(413, TOO_LARGE);
   try {
     return JSON.parse(body);
   } catch {
@@ -31,6 +57,8 @@ export const parseBody = async <Body>(
 ): Promise<Body> => {
   await nextTurn();
   const json = jsonOf(request);
+  await nextTurn();
+  cutAfterFirstBadLine(json);
   await nextTurn();
   const parsed = schema.safeParse(json);
   if (parsed.success) return parsed.data;

@@ -13,9 +13,11 @@ export class Refusal extends Error {
   }
 }
 
+export const TOO_LARGE = "The request is larger than any sheet can be.";
+
 /** In place of Express's own messages, which quote the request. */
 const CAUSES: Record<number, string> = {
-  413: "The request is larger than any sheet can be.",
+  413: TOO_LARGE,
   415: "The request must be JSON in UTF-8.",
 };
 

@@ -1,10 +1,12 @@
 import { format as formatDate } from "date-fns/format";
 
 import type { NumberFormat } from "../format/numberFormat";
+import { hasOpenGroup } from "../tape/groups";
 import { sizeOf, type Tape } from "../tape/tape";
 import { figureHtml, rowHtml, textHtml, undirected } from "./htmlRows";
 import { PAGE_STYLE, RESULT_WIDTHS } from "./htmlStyle";
 import { type DisplayRow, displayRows } from "./rows";
+import { SUBTOTAL } from "./wording";
 
 export type SheetPage = {
   name: string;
@@ -40,13 +42,13 @@ const previewHtml = (title: string, description: string): string =>
 <meta name="description" property="og:description" content="${textHtml(description)}">
 <meta property="og:site_name" content="Paper Tape">`;
 
-const actionsHtml = ({ link }: SheetPage): string => {
+const actionsHtml = ({ link }: SheetPage, isLong: boolean): string => {
   if (!link) return "";
   const path = `/shared/${encodeURIComponent(link.id)}`;
   const inBrowser = link.hasWebApp
     ? `<a href="${path}">Open in browser</a>`
     : "";
-  return `<nav><a href="papertape:/${path}">Open in app</a>${inBrowser}</nav><script>${PAGE_SCRIPT}</script>`;
+  return `<nav${isLong ? ` class="pinned"` : ""}><a href="papertape:/${path}">Open in app</a>${inBrowser}</nav><script>${PAGE_SCRIPT}</script>`;
 };
 
 const resultWidth = (rows: DisplayRow[]): number | undefined => {
@@ -59,6 +61,12 @@ const resultWidth = (rows: DisplayRow[]): number | undefined => {
   );
 };
 
+/** With several calculations, "Total" would pass for the sum of them all. */
+const labelOfLastResult = (tape: Tape): string => {
+  const label = hasOpenGroup(tape) ? SUBTOTAL : "Total";
+  return tape?.starts === 1 ? label : `Last ${label.toLowerCase()}`;
+};
+
 /** The page around rows that are already drawn: the relay draws in slices. */
 export const pageAround = (
   page: SheetPage,
@@ -68,13 +76,14 @@ export const pageAround = (
   const { name, tape, format, date, link } = page;
   const last = rows.at(-1);
   const count = sizeOf(tape) === 1 ? "1 line" : `${sizeOf(tape)} lines`;
-  const lastLabel = last?.kind === "subtotal" ? last.label : "Total";
+  const isLong = rows.length > ROWS_IN_VIEW;
+  const lastLabel = labelOfLastResult(tape);
   const description = last
     ? `${lastLabel} ${undirected(last.result)} · ${count}`
     : "An empty sheet";
   const summary =
-    last && rows.length > ROWS_IN_VIEW
-      ? `<p class="summary${last.isAlarming ? " alarming" : ""}">${count} · ${lastLabel.toLowerCase()} on the last <b>${figureHtml(last.result, format)}</b></p>`
+    last && isLong
+      ? `<p class="summary${last.isAlarming ? " alarming" : ""}">${lastLabel} <b>${figureHtml(last.result, format)}</b></p>`
       : "";
   const paper = last
     ? `<ol class="paper w${resultWidth(rows)}">${rowsHtml.join("\n")}</ol>`
@@ -85,8 +94,8 @@ export const pageAround = (
     link ? previewHtml(name, description) : "",
     `<header>${link ? `<p id="access">Shared sheet · view only</p>` : ""}
 <h1 dir="auto">${textHtml(name)}</h1>
-<p>Updated <time datetime="${date.toISOString()}">${formatDate(date, "d MMMM yyyy")}</time></p>${summary}</header>
-${paper}${actionsHtml(page)}`,
+<p>Updated <time datetime="${date.toISOString()}">${formatDate(date, "d MMMM yyyy")}</time>${isLong ? ` · ${count}` : ""}</p>${summary}</header>
+${paper}${actionsHtml(page, isLong)}`,
   );
 };
 

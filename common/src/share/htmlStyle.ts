@@ -21,10 +21,11 @@ body::after{bottom:-6rem;left:-3rem;transform:rotate(-6deg)}
 main{max-width:38rem;margin:auto;padding:clamp(24px,5vw,56px) 16px 24px}
 h1{margin:6px 0;font-size:1.625rem;line-height:1.25;letter-spacing:-.01em;text-align:left}
 header p,small,.label,.comment{font-size:.8125rem;color:var(--muted)}
-.summary{display:flex;flex-wrap:wrap;justify-content:space-between;align-items:baseline;gap:0 12px;margin-top:10px}
+.summary{display:flex;flex-wrap:wrap;justify-content:space-between;align-items:baseline;gap:0 12px;margin-top:10px;font-size:1rem}
 .summary b{font-size:1.75rem;color:var(--text)}
-nav{position:sticky;bottom:0;display:flex;flex-wrap:wrap;gap:8px;padding:12px 0}
-nav a{flex:1 1 8.5rem;padding:11px 6px;border:2px solid var(--accent);border-radius:12px;
+nav{display:flex;flex-wrap:wrap;gap:8px;margin:0 -16px;padding:12px 16px}
+nav.pinned{position:sticky;bottom:0;background:var(--page)}
+nav a{flex:1 1 auto;padding:11px 10px;border:2px solid var(--accent);border-radius:12px;
 background:var(--accent);color:var(--page);font-weight:600;text-align:center;text-decoration:none}
 nav a+a{background:var(--page);color:var(--accent)}
 nav a:active{filter:brightness(.88)}

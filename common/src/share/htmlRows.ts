@@ -5,9 +5,11 @@ import type { DisplayRow } from "./rows";
 
 const DIRECTION_CONTROLS = /[\u202a-\u202e\u2066-\u2069]/g;
 
-/** Parsers drop a NUL, and tools take a file that has one for binary. */
+/** NUL and lone surrogates, which no HTML document may hold. */
+const NOT_TEXT = /[\0\ud800-\udfff]/gu;
+
 export const textHtml = (text: string): string =>
-  escapeHtml(text).replaceAll("\0", "\ufffd");
+  escapeHtml(text).replace(NOT_TEXT, "\ufffd");
 
 /** Without the controls that could show the digits after them backwards. */
 export const undirected = (text: string): string =>

@@ -5,11 +5,14 @@ import type { DisplayRow } from "./rows";
 
 const DIRECTION_CONTROLS = /[\u202a-\u202e\u2066-\u2069]/g;
 
-/** NUL and lone surrogates, which no HTML document may hold. */
-const NOT_TEXT = /[\0\ud800-\udfff]/gu;
+// No `u` flag: Babel's rewrite of it eats the character before a lone surrogate.
+const PAIR_OR_STRAY = /[\ud800-\udbff][\udc00-\udfff]|[\0\ud800-\udfff]/g;
 
+/** Escapes markup, and replaces NUL and lone surrogates, which HTML can't hold. */
 export const textHtml = (text: string): string =>
-  escapeHtml(text).replace(NOT_TEXT, "\ufffd");
+  escapeHtml(text).replace(PAIR_OR_STRAY, (found) =>
+    found.length === 2 ? found : "\ufffd",
+  );
 
 /** Without the controls that could show the digits after them backwards. */
 export const undirected = (text: string): string =>

@@ -1,35 +1,23 @@
-// Builds the relay and, if it is stale, the web app: node scripts/build.mjs [WEB_DIR]
-import { execSync } from "node:child_process";
-import { createHash } from "node:crypto";
-import { existsSync, readdirSync, readFileSync, writeFileSync } from "node:fs";
+// Builds the relay and, if it is stale, the web app:
+//   node scripts/build.mjs [WEB_DIR] [RELAY_FILE]
+import { execFileSync, execSync } from "node:child_process";
+import { existsSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { join, resolve } from "node:path";
 
-import { build } from "esbuild";
+import { webStamp } from "./webStamp.mjs";
 
-const webDir = resolve(process.argv[2] ?? "dist/web");
+const [, , webPath = "dist/web", relayFile = "dist/relay.cjs"] = process.argv;
+const webDir = resolve(webPath);
 const stampFile = `${webDir}.stamp`;
-const NOT_SOURCE =
-  /node_modules|\.expo|^app[\\/](ios|android)|\.test\.|testing/;
-
-const sources = ["app", "common/src"]
-  .flatMap((dir) => readdirSync(dir, { recursive: true, withFileTypes: true }))
-  .filter((entry) => entry.isFile())
-  .map((entry) => join(entry.parentPath, entry.name))
-  .filter((path) => !NOT_SOURCE.test(path));
-const settings = Object.entries(process.env).filter(([name]) =>
-  name.startsWith("EXPO_PUBLIC_"),
-);
-const hash = createHash("sha256").update(JSON.stringify(settings.sort()));
-for (const path of [...sources.sort(), "package-lock.json"]) {
-  hash.update(path).update(readFileSync(path));
-}
-const stamp = hash.digest("hex");
+const stamp = webStamp();
 
 const isFresh =
   existsSync(join(webDir, "index.html")) &&
   existsSync(stampFile) &&
   readFileSync(stampFile, "utf8") === stamp;
 if (!isFresh) {
+  // A build that is cut short must not pass for the one before it.
+  rmSync(stampFile, { force: true });
   execSync(`npx expo export --platform web --output-dir "${webDir}"`, {
     cwd: "app",
     stdio: ["ignore", process.stderr, process.stderr],
@@ -38,11 +26,6 @@ if (!isFresh) {
   writeFileSync(stampFile, stamp);
 }
 
-await build({
-  entryPoints: ["server/index.ts"],
-  outfile: "dist/relay.cjs",
-  bundle: true,
-  platform: "node",
-  target: "node20",
-  external: ["better-sqlite3", "pg-native"],
+execFileSync(process.execPath, ["scripts/bundleRelay.mjs", relayFile], {
+  stdio: "inherit",
 });

@@ -18,12 +18,12 @@ body::before,body::after{content:"";position:fixed;z-index:-1;width:min(70vw,30r
 height:14rem;border-radius:6rem;background:var(--shape)}
 body::before{top:-6rem;right:-3rem;transform:rotate(8deg)}
 body::after{bottom:-6rem;left:-3rem;transform:rotate(-6deg)}
-main{max-width:38rem;margin:auto;padding:clamp(24px,5vw,56px) 16px 24px}
+main{max-width:30rem;margin:auto;padding:clamp(24px,5vw,56px) 16px 24px}
 h1{margin:6px 0;font-size:1.625rem;line-height:1.25;letter-spacing:-.01em;text-align:left}
 header p,small,.label,.comment{font-size:.8125rem;color:var(--muted)}
 .summary{display:flex;flex-wrap:wrap;justify-content:space-between;align-items:baseline;gap:0 12px;margin-top:10px;font-size:1rem}
 .summary b{font-size:1.75rem;color:var(--text)}
-nav{display:flex;flex-wrap:wrap;gap:8px;margin:0 -16px;padding:12px 16px}
+nav{display:flex;flex-wrap:wrap;gap:8px;padding:12px 0}
 nav.pinned{position:sticky;bottom:0;background:var(--page)}
 nav a{flex:1 1 auto;padding:11px 10px;border:2px solid var(--accent);border-radius:12px;
 background:var(--accent);color:var(--page);font-weight:600;text-align:center;text-decoration:none}
@@ -62,9 +62,10 @@ const PRINT = `
 html{font-size:13px;color-scheme:light}
 body{background:none;-webkit-print-color-adjust:exact;print-color-adjust:exact}
 body::before,body::after,nav,#access{display:none}
-main{max-width:none;padding:0}
+main{max-width:36rem;padding:0}
 .paper{overflow:visible;border-width:1px 0;border-radius:0}
 li{padding-block:5px}
+.line{border-top:1px solid var(--border)}
 }`;
 
 /** The same for every page, so that the relay can allow it by its hash. */

@@ -77,6 +77,10 @@ export const formatResult = (stored: string, format: NumberFormat): string =>
     ? ERROR
     : formatAmount(rounded(stored, format.decimals), format);
 
+/** Whether a formatted result is drawn in red. */
+export const isAlarmingResult = (result: string): boolean =>
+  result === ERROR || result.startsWith(MINUS);
+
 /** A result for the clipboard: no symbol, and a minus that programs can read. */
 export const formatForCopy = (stored: string, format: NumberFormat): string =>
   formatResult(stored, { ...format, symbol: "" }).replace(MINUS, "-");

@@ -1,11 +1,15 @@
-import { formatAmount, formatResult, MINUS } from "../format/formatNumber";
+import {
+  formatAmount,
+  formatResult,
+  isAlarmingResult,
+} from "../format/formatNumber";
 import type { NumberFormat } from "../format/numberFormat";
 import { changeOf } from "../tape/arithmetic";
 import { groupAround, hasOpenGroup } from "../tape/groups";
 import { type Highlight, isAdditive } from "../tape/line";
 import { type Step, stepsOf, totalOf } from "../tape/results";
 import { sizeOf, type Tape } from "../tape/tape";
-import { ERROR, isFault, toStored } from "../tape/value";
+import { isFault, toStored } from "../tape/value";
 import { checkable, operandText } from "./operandText";
 import { FAULT_REASONS, itemCountLabel, SUBTOTAL } from "./wording";
 
@@ -33,7 +37,7 @@ const resultParts = (
   format: NumberFormat,
 ): Pick<DisplayRow, "result" | "isAlarming"> => {
   const result = formatResult(stored, format);
-  return { result, isAlarming: stored === ERROR || result.startsWith(MINUS) };
+  return { result, isAlarming: isAlarmingResult(result) };
 };
 
 const percentAmount = (step: Step, format: NumberFormat): string => {

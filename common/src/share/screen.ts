@@ -2,7 +2,7 @@ import {
   formatAmount,
   formatResult,
   formatTyped,
-  MINUS,
+  isAlarmingResult,
   rounded,
 } from "../format/formatNumber";
 import type { NumberFormat } from "../format/numberFormat";
@@ -132,7 +132,7 @@ export const readoutOf = (state: TapeState, format: NumberFormat): Readout => {
       !isBlank && lineAt(tape, end - 1)?.op === "=" ? "total" : "subtotal",
     editedNumber: isEditing ? draft.index + 1 : 0,
     subtotal,
-    isAlarming: stored === ERROR || subtotal.startsWith(MINUS),
+    isAlarming: isAlarmingResult(subtotal),
     unrounded: isRounded ? formatTyped(stored, format) : "",
   };
 };

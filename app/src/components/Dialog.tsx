@@ -1,0 +1,40 @@
+import type { FC, ReactNode } from "react";
+import { ScrollView, View } from "react-native";
+import { Text } from "react-native-paper";
+
+import { Overlay } from "./Overlay";
+import { useOverlayStyles } from "./styles/useOverlayStyles";
+
+type DialogProps = {
+  title: string;
+  actions: ReactNode;
+  onDismiss: () => void;
+  isDismissedByScrim?: boolean;
+  children: ReactNode;
+};
+
+export const Dialog: FC<DialogProps> = ({
+  title,
+  actions,
+  children,
+  ...overlay
+}) => {
+  const styles = useOverlayStyles();
+
+  return (
+    <Overlay {...overlay}>
+      <View role="dialog" aria-modal aria-label={title} style={styles.dialog}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.dialogContent}
+        >
+          <Text role="heading" variant="titleLarge">
+            {title}
+          </Text>
+          {children}
+          <View style={styles.dialogActions}>{actions}</View>
+        </ScrollView>
+      </View>
+    </Overlay>
+  );
+};

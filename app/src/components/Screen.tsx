@@ -1,0 +1,23 @@
+import type { FC, ReactNode } from "react";
+import { View } from "react-native";
+
+import { useScreenStyles } from "./styles/useScreenStyles";
+import { WriteFailure } from "./WriteFailure";
+
+type ScreenProps = { children: ReactNode };
+
+/** The page behind every screen. Content keeps clear of the bottom inset itself. */
+export const Screen: FC<ScreenProps> = ({ children }) => {
+  const styles = useScreenStyles();
+
+  return (
+    <View role="main" style={styles.screen}>
+      <View style={styles.shapes}>
+        <View style={styles.topShape} />
+        <View style={styles.bottomShape} />
+      </View>
+      <WriteFailure />
+      {children}
+    </View>
+  );
+};

@@ -1,0 +1,77 @@
+import { type FC, useState } from "react";
+import { Text, TextInput } from "react-native-paper";
+
+import { t } from "@/translations/t";
+
+import { ActionButton } from "./ActionButton";
+import { Dialog } from "./Dialog";
+import { useOverlayStyles } from "./styles/useOverlayStyles";
+
+type TextPromptProps = {
+  title: string;
+  label: string;
+  initialText: string;
+  maxLength: number;
+  isMultiline?: boolean;
+  onSave: (text: string) => void;
+  onDismiss: () => void;
+};
+
+export const TextPrompt: FC<TextPromptProps> = ({
+  title,
+  label,
+  initialText,
+  maxLength,
+  isMultiline = false,
+  onSave,
+  onDismiss,
+}) => {
+  const styles = useOverlayStyles();
+  const [text, setText] = useState(initialText);
+
+  const handleSave = (): void => {
+    onSave(text);
+    onDismiss();
+  };
+
+  return (
+    <Dialog
+      title={title}
+      onDismiss={onDismiss}
+      isDismissedByScrim={text === initialText}
+      actions={
+        <>
+          <ActionButton onPress={onDismiss}>{t("general.cancel")}</ActionButton>
+          <ActionButton
+            mode="contained"
+            onPress={handleSave}
+            testID="prompt-save"
+          >
+            {t("general.save")}
+          </ActionButton>
+        </>
+      }
+    >
+      {/* Uncontrolled: a portal hands a value back late, which moves the caret. */}
+      <TextInput
+        autoFocus
+        selectTextOnFocus={!isMultiline}
+        mode="outlined"
+        label={label}
+        aria-label={label}
+        defaultValue={initialText}
+        maxLength={maxLength}
+        multiline={isMultiline}
+        numberOfLines={isMultiline ? 3 : 1}
+        blurOnSubmit
+        returnKeyType="done"
+        onChangeText={setText}
+        onSubmitEditing={handleSave}
+        testID="prompt-input"
+      />
+      <Text variant="bodySmall" style={styles.counter}>
+        {t("general.characterCount", { length: String(text.length), limit: String(maxLength) })}
+      </Text>
+    </Dialog>
+  );
+};

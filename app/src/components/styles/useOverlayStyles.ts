@@ -1,0 +1,85 @@
+import { createStyleHook } from "@/context/createStyleHook";
+import { FONTS } from "@/context/fonts";
+
+export const useOverlayStyles = createStyleHook(
+  ({ colors, isDark }, { insets, isLandscape, isTablet, scaled }) => {
+    const panel = {
+      alignSelf: "center",
+      flexShrink: 1,
+      borderRadius: 16,
+      backgroundColor: isDark ? colors.card : colors.paper,
+      boxShadow: "0 8px 24px #02061755",
+    } as const;
+    return {
+      fill: { flex: 1 },
+      scrim: { position: "absolute", inset: 0, backgroundColor: "#02061799" },
+      outside: { position: "absolute", inset: 0 },
+      stage: {
+        flex: 1,
+        justifyContent: "center",
+        paddingTop: insets.top + 8,
+        paddingBottom: insets.bottom + 8,
+        paddingLeft: insets.left + 8,
+        paddingRight: insets.right + 8,
+      },
+      bottomStage: { justifyContent: isTablet ? "center" : "flex-end" },
+      dialog: { ...panel, width: "94%", maxWidth: 480 },
+      dialogContent: { padding: 20, gap: 14 },
+      dialogActions: {
+        flexDirection: "row",
+        flexWrap: "wrap",
+        justifyContent: "flex-end",
+        gap: 8,
+      },
+      menu: { ...panel, width: "100%", maxWidth: isLandscape ? 620 : 480 },
+      menuContent: { paddingBottom: 8 },
+      menuTitle: {
+        paddingHorizontal: 16,
+        paddingTop: 14,
+        paddingBottom: 8,
+        fontFamily: FONTS.semibold,
+        fontSize: 14,
+        color: colors.muted,
+      },
+      menuItems: { flexDirection: "row", flexWrap: "wrap" },
+      menuItem: {
+        width: isLandscape ? "50%" : "100%",
+        minHeight: scaled(46),
+        paddingHorizontal: 16,
+        flexDirection: "row",
+        alignItems: "center",
+        gap: 14,
+      },
+      menuItemPressed: { backgroundColor: colors.border },
+      menuLabel: {
+        flex: 1,
+        fontFamily: FONTS.regular,
+        fontSize: scaled(16),
+        color: colors.text,
+      },
+      destructive: { color: colors.negative },
+      counter: { alignSelf: "flex-end", marginTop: -8, color: colors.muted },
+      // At the top, where it hides no key.
+      noticeWrapper: {
+        top: insets.top + scaled(52),
+        bottom: "auto",
+        paddingBottom: 0,
+        alignItems: isLandscape ? "flex-start" : "center",
+      },
+      notice: {
+        borderRadius: 12,
+        width: isLandscape ? "39%" : "92%",
+        maxWidth: 520,
+      },
+      noticeAction: { textDecorationLine: "underline" },
+      writeFailure: {
+        paddingHorizontal: 16,
+        paddingVertical: 8,
+        backgroundColor: colors.negative,
+        color: colors.page,
+        fontFamily: FONTS.semibold,
+        fontSize: 13,
+      },
+    };
+  },
+);

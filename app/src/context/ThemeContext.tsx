@@ -1,0 +1,63 @@
+import { StatusBar } from "expo-status-bar";
+import { setBackgroundColorAsync } from "expo-system-ui";
+import {
+  createContext,
+  type FC,
+  type ReactNode,
+  use,
+  useEffect,
+  useMemo,
+} from "react";
+import { useColorScheme } from "react-native";
+import { PaperProvider, Portal } from "react-native-paper";
+
+import { useIsPro } from "@/state/pro";
+import { useSettings } from "@/state/settings";
+
+import { paperThemeOf } from "./libraryThemes";
+import { type Look, resolveLook } from "./look/look";
+
+const ThemeContext = createContext(
+  resolveLook(useSettings.getInitialState(), false, false),
+);
+
+export const useLook = (): Look => use(ThemeContext);
+
+type ThemeProviderProps = {
+  /** Drawn above the dialogs and menus that the children open. */
+  topLayer: ReactNode;
+  children: ReactNode;
+};
+
+export const ThemeProvider: FC<ThemeProviderProps> = ({
+  topLayer,
+  children,
+}) => {
+  const mode = useSettings((state) => state.mode);
+  const skinId = useSettings((state) => state.skinId);
+  const themeId = useSettings((state) => state.themeId);
+  const accent = useSettings((state) => state.accent);
+  const isPro = useIsPro();
+  const systemScheme = useColorScheme();
+  const isDark = (mode === "auto" ? systemScheme : mode) === "dark";
+
+  const look = useMemo(
+    () => resolveLook({ skinId, themeId, accent }, isPro, isDark),
+    [skinId, themeId, accent, isPro, isDark],
+  );
+  const paperTheme = useMemo(() => paperThemeOf(look), [look]);
+
+  useEffect(() => {
+    void setBackgroundColorAsync(look.colors.page);
+  }, [look]);
+
+  return (
+    <ThemeContext value={look}>
+      <StatusBar style={isDark ? "light" : "dark"} />
+      <PaperProvider theme={paperTheme}>
+        <Portal.Host>{children}</Portal.Host>
+        {topLayer}
+      </PaperProvider>
+    </ThemeContext>
+  );
+};

@@ -1,0 +1,18 @@
+import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
+import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
+import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
+import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
+
+/** A weight is a family of its own: Android can't pick one from a loaded font. */
+export const FONTS = {
+  regular: "Inter_400Regular",
+  semibold: "Inter_600SemiBold",
+  bold: "Inter_700Bold",
+} as const;
+
+export const FONT_ASSETS = {
+  Inter_400Regular,
+  Inter_600SemiBold,
+  Inter_700Bold,
+  ...MaterialCommunityIcons.font,
+};

@@ -1,0 +1,4 @@
+export {
+  getStringAsync as readClipboard,
+  setStringAsync as writeClipboard,
+} from "expo-clipboard";

@@ -1,0 +1,43 @@
+import { useEffect } from "react";
+
+import type { KeyboardHandlers } from "./keystroke";
+
+/** Listens while there are handlers. */
+export const useHardwareKeyboard = (
+  handlers: KeyboardHandlers | null,
+): void => {
+  useEffect(() => {
+    if (!handlers) return;
+    const listening = new AbortController();
+    const options = { capture: true, signal: listening.signal };
+    // After Tab, Enter belongs to the focused control. After a click it is =.
+    let isTabbing = false;
+
+    const handleKeyDown = (event: KeyboardEvent): void => {
+      const { key, ctrlKey, metaKey, shiftKey, altKey } = event;
+      if (key === "Tab") isTabbing = true;
+      if (altKey || (key === "Enter" && isTabbing)) return;
+      if (
+        !handlers.onStroke({
+          key,
+          hasCommand: ctrlKey || metaKey,
+          hasShift: shiftKey,
+        })
+      )
+        return;
+      isTabbing = false;
+      event.preventDefault();
+      event.stopPropagation();
+    };
+
+    window.addEventListener("keydown", handleKeyDown, options);
+    window.addEventListener("pointerdown", () => (isTabbing = false), options);
+    // Unlike reading the clipboard, this event works on plain http.
+    window.addEventListener(
+      "paste",
+      (event) => handlers.onPaste(event.clipboardData?.getData("text") ?? ""),
+      options,
+    );
+    return () => listening.abort();
+  }, [handlers]);
+};

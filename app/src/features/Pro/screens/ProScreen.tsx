@@ -1,0 +1,11 @@
+import type { FC } from "react";
+
+import { Header } from "@/components/Header";
+import { Screen } from "@/components/Screen";
+import { t } from "@/translations/t";
+
+export const ProScreen: FC = () => (
+  <Screen>
+    <Header title={t("pro.title")} />
+  </Screen>
+);

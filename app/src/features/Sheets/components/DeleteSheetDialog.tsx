@@ -1,0 +1,65 @@
+import { type FC, type ReactNode, useState } from "react";
+import { Text } from "react-native-paper";
+
+import { ActionButton } from "@/components/ActionButton";
+import { Dialog } from "@/components/Dialog";
+import { useLook } from "@/context/ThemeContext";
+import { showNotice } from "@/state/notices";
+import { deleteSheet } from "@/state/sheets/library";
+import type { SheetStore } from "@/state/sheets/sheet";
+import { t } from "@/translations/t";
+
+export type DeleteSheetDialogProps = {
+  sheet: SheetStore;
+  onDismiss: () => void;
+  /** Runs first. If it resolves to false, the sheet and the dialog stay. */
+  beforeDelete?: () => Promise<boolean>;
+  children?: ReactNode;
+};
+
+export const DeleteSheetDialog: FC<DeleteSheetDialogProps> = ({
+  sheet,
+  onDismiss,
+  beforeDelete,
+  children,
+}) => {
+  const { colors } = useLook();
+  const [isBusy, setIsBusy] = useState(false);
+
+  const handleDelete = async (): Promise<void> => {
+    setIsBusy(true);
+    try {
+      if (beforeDelete && !(await beforeDelete())) return;
+      await deleteSheet(sheet.getState().id);
+      onDismiss();
+    } catch {
+      showNotice(t("sheets.deleteFailed"));
+    } finally {
+      setIsBusy(false);
+    }
+  };
+
+  return (
+    <Dialog
+      title={t("sheets.deleteTitle", { name: sheet.getState().name })}
+      onDismiss={onDismiss}
+      actions={
+        <>
+          <ActionButton onPress={onDismiss}>{t("general.cancel")}</ActionButton>
+          <ActionButton
+            mode="contained"
+            buttonColor={colors.negative}
+            disabled={isBusy}
+            onPress={handleDelete}
+            testID="confirm-delete"
+          >
+            {t("sheets.delete")}
+          </ActionButton>
+        </>
+      }
+    >
+      <Text variant="bodyLarge">{t("sheets.deleteHint")}</Text>
+      {children}
+    </Dialog>
+  );
+};

@@ -1,0 +1,139 @@
+import { useFocusEffect, useNavigation } from "@react-navigation/native";
+import { type FC, useCallback, useState } from "react";
+import { View } from "react-native";
+import { FAB } from "react-native-paper";
+
+import { ActionButton } from "@/components/ActionButton";
+import { ActionMenu, type MenuAction } from "@/components/ActionMenu";
+import { Header } from "@/components/Header";
+import { IconAction } from "@/components/IconAction";
+import { MessageCard } from "@/components/MessageCard";
+import { Screen } from "@/components/Screen";
+import { usePlace } from "@/state/place";
+import { canAddSheet } from "@/state/pro";
+import { duplicateSheet } from "@/state/sheets/actions";
+import type { ReadableCard } from "@/state/sheets/cards";
+import { createSheet, loadSheet } from "@/state/sheets/library";
+import type { SheetStore } from "@/state/sheets/sheet";
+import { t } from "@/translations/t";
+
+import type { DeleteSheetDialogProps } from "../components/DeleteSheetDialog";
+import { RenameSheetDialog } from "../components/RenameSheetDialog";
+import { SheetList } from "../components/SheetList";
+import { useListedIds } from "../hooks/useListedIds";
+import { useSheetsStyles } from "../styles/useSheetsStyles";
+
+type OpenOverlay = { kind: "menu" | "rename" | "delete"; sheet: SheetStore };
+
+type SheetsScreenProps = { DeleteDialog: FC<DeleteSheetDialogProps> };
+
+export const SheetsScreen: FC<SheetsScreenProps> = ({ DeleteDialog }) => {
+  const styles = useSheetsStyles();
+  const navigation = useNavigation();
+  const ids = useListedIds();
+  const [overlay, setOverlay] = useState<OpenOverlay | null>(null);
+
+  const handleDismiss = (): void => setOverlay(null);
+
+  const handleNew = (): void => {
+    // A second tap can land before the tape has slid in.
+    if (!navigation.isFocused()) return;
+    if (!canAddSheet()) return navigation.navigate("Pro");
+    navigation.navigate("Tape", { sheetId: createSheet().getState().id });
+  };
+
+  const handleOpen = useCallback(
+    ({ id }: ReadableCard) => navigation.navigate("Tape", { sheetId: id }),
+    [navigation],
+  );
+
+  const handleMenu = useCallback(async ({ id }: ReadableCard) => {
+    const sheet = await loadSheet(id);
+    if (sheet) setOverlay({ kind: "menu", sheet });
+  }, []);
+
+  const actionsFor = (sheet: SheetStore): MenuAction[] => [
+    {
+      label: t("sheets.rename"),
+      icon: "pencil-outline",
+      testID: "sheet-rename",
+      onPress: () => setOverlay({ kind: "rename", sheet }),
+    },
+    {
+      label: t("sheets.duplicate"),
+      icon: "content-duplicate",
+      testID: "sheet-duplicate",
+      needsPro: !canAddSheet(),
+      onPress: () => duplicateSheet(sheet.getState()),
+    },
+    {
+      label: t("sheets.delete"),
+      icon: "trash-can-outline",
+      testID: "sheet-delete",
+      isDestructive: true,
+      onPress: () => setOverlay({ kind: "delete", sheet }),
+    },
+  ];
+
+  useFocusEffect(
+    useCallback(() => {
+      if (usePlace.getState().openSheetId)
+        usePlace.change({ openSheetId: undefined });
+    }, []),
+  );
+
+  return (
+    <Screen>
+      <View style={styles.column}>
+        <Header title={t("sheets.title")} isFirstScreen>
+          <IconAction
+            icon="cog-outline"
+            label={t("sheets.settings")}
+            onPress={() => navigation.navigate("Settings")}
+            testID="settings"
+          />
+        </Header>
+        {ids.length === 0 ? (
+          <MessageCard
+            icon="receipt-text-outline"
+            title={t("sheets.emptyTitle")}
+            hint={t("sheets.emptyHint")}
+          >
+            <ActionButton
+              mode="contained"
+              icon="plus"
+              onPress={handleNew}
+              testID="new-sheet"
+            >
+              {t("sheets.new")}
+            </ActionButton>
+          </MessageCard>
+        ) : (
+          <>
+            <SheetList ids={ids} onOpen={handleOpen} onMenu={handleMenu} />
+            <FAB
+              icon="plus"
+              label={t("sheets.new")}
+              onPress={handleNew}
+              style={styles.newButton}
+              testID="new-sheet"
+            />
+          </>
+        )}
+      </View>
+      {overlay?.kind === "menu" && (
+        <ActionMenu
+          title={overlay.sheet.getState().name}
+          actions={actionsFor(overlay.sheet)}
+          onDismiss={handleDismiss}
+        />
+      )}
+      {overlay?.kind === "rename" && (
+        <RenameSheetDialog sheet={overlay.sheet} onDismiss={handleDismiss} />
+      )}
+      {overlay?.kind === "delete" && (
+        <DeleteDialog sheet={overlay.sheet} onDismiss={handleDismiss} />
+      )}
+    </Screen>
+  );
+};

@@ -1,0 +1,56 @@
+import { createStyleHook } from "@/context/createStyleHook";
+import { FONTS } from "@/context/fonts";
+
+export const useSheetsStyles = createStyleHook(
+  ({ colors }, { insets, scaled }) => ({
+    column: { flex: 1, width: "100%", maxWidth: 760, alignSelf: "center" },
+    list: { flex: 1 },
+    listContent: { paddingTop: 4, paddingBottom: insets.bottom + 96 },
+    slot: { paddingHorizontal: 12, paddingBottom: 12 },
+    pressed: { opacity: 0.7 },
+    titleRow: {
+      flexDirection: "row",
+      alignItems: "center",
+      gap: 6,
+      minHeight: 28,
+      marginRight: 32,
+    },
+    name: {
+      flex: 1,
+      fontFamily: FONTS.semibold,
+      fontSize: scaled(17),
+      color: colors.text,
+    },
+    more: { position: "absolute", top: scaled(6), right: 16 },
+    total: {
+      textAlign: "right",
+      fontFamily: FONTS.bold,
+      fontSize: scaled(26),
+      fontVariant: ["tabular-nums"],
+      color: colors.text,
+    },
+    longTotal: { fontSize: scaled(19) },
+    alarming: { color: colors.negative },
+    footer: {
+      flexDirection: "row",
+      flexWrap: "wrap",
+      justifyContent: "space-between",
+      columnGap: 12,
+      marginTop: 8,
+      paddingTop: 8,
+      borderTopWidth: 1,
+      borderTopColor: `${colors.cardOutline}80`,
+    },
+    detail: {
+      fontFamily: FONTS.regular,
+      fontSize: scaled(13),
+      color: colors.muted,
+    },
+    newButton: {
+      position: "absolute",
+      right: 20,
+      bottom: insets.bottom + 20,
+      borderRadius: 16,
+    },
+  }),
+);

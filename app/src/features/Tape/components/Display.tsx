@@ -1,0 +1,88 @@
+import { readoutOf } from "@paper-tape/common/share/screen";
+import type { FC } from "react";
+import { Pressable, Text, View } from "react-native";
+
+import { rightClickProps } from "@/device/rightClick";
+import { useMemory } from "@/state/memory";
+import { t } from "@/translations/t";
+
+import { useTape, useTapeValue } from "../hooks/useTape";
+import { useCalculatorStyles } from "../styles/useCalculatorStyles";
+
+const LONG_ENTRY = 11;
+const VERY_LONG_ENTRY = 22;
+const LARGEST_SCALE = 1.5;
+
+type DisplayProps = { onMenu: () => void };
+
+export const Display: FC<DisplayProps> = ({ onMenu }) => {
+  const styles = useCalculatorStyles();
+  const { format } = useTape();
+  const readout = useTapeValue((state) => readoutOf(state, format));
+  const hasMemory = useMemory((state) => state.value !== "0");
+
+  const { entry, subtotal, editedNumber, unrounded, isAlarming } = readout;
+  const caption = editedNumber
+    ? t(`tape.editing.${readout.caption}`, { number: String(editedNumber) })
+    : t(`tape.${readout.caption}`);
+  const label = `${entry}. ${caption} ${subtotal}${hasMemory ? `. ${t("tape.memoryLabel")}` : ""}`;
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      accessibilityActions={[
+        { name: "activate", label: t("tape.actions.paste") },
+      ]}
+      onAccessibilityAction={onMenu}
+      onLongPress={onMenu}
+      style={styles.display}
+      {...rightClickProps(onMenu)}
+    >
+      <View style={styles.summary}>
+        <View style={styles.captionRow}>
+          <Text maxFontSizeMultiplier={LARGEST_SCALE} style={styles.caption}>
+            {caption}
+          </Text>
+          {hasMemory && (
+            <Text
+              maxFontSizeMultiplier={LARGEST_SCALE}
+              style={styles.memory}
+              testID="memory"
+            >
+              {t("tape.memory")}
+            </Text>
+          )}
+        </View>
+        <Text
+          maxFontSizeMultiplier={LARGEST_SCALE}
+          style={[styles.subtotal, isAlarming && styles.alarming]}
+          testID="subtotal"
+        >
+          {subtotal}
+        </Text>
+        {unrounded !== "" && (
+          <Text
+            maxFontSizeMultiplier={LARGEST_SCALE}
+            style={styles.unrounded}
+            testID="unrounded"
+          >
+            {unrounded}
+          </Text>
+        )}
+      </View>
+      <Text
+        maxFontSizeMultiplier={LARGEST_SCALE}
+        style={[
+          styles.entry,
+          entry.length > LONG_ENTRY && styles.longEntry,
+          entry.length > VERY_LONG_ENTRY && styles.veryLongEntry,
+          isAlarming && entry === subtotal && styles.alarming,
+        ]}
+        testID="display"
+      >
+        {entry}
+      </Text>
+    </Pressable>
+  );
+};

@@ -1,0 +1,79 @@
+import type { TapeAction } from "@paper-tape/common/tape/reducer";
+import {
+  CommonActions,
+  useFocusEffect,
+  useNavigation,
+} from "@react-navigation/native";
+import { type FC, useCallback, useState } from "react";
+import { useStore } from "zustand";
+
+import { Header } from "@/components/Header";
+import { RenameSheetDialog } from "@/features/Sheets/components/RenameSheetDialog";
+import { dismissNotice, useNotice } from "@/state/notices";
+import { usePlace } from "@/state/place";
+import { useNumberFormat } from "@/state/pro";
+import { dispatchToSheet } from "@/state/sheets/actions";
+import type { SheetStore } from "@/state/sheets/sheet";
+import { t } from "@/translations/t";
+
+import { Calculator } from "./Calculator";
+import { HistoryButtons } from "./HistoryButtons";
+
+export type OpenSheetProps = {
+  sheet: SheetStore;
+  ShareButton: FC<{ sheet: SheetStore }>;
+};
+
+export const OpenSheet: FC<OpenSheetProps> = ({ sheet, ShareButton }) => {
+  const navigation = useNavigation();
+  const format = useNumberFormat();
+  const id = useStore(sheet, (state) => state.id);
+  const name = useStore(sheet, (state) => state.name);
+  const [isRenaming, setIsRenaming] = useState(false);
+
+  const dispatch = useCallback(
+    (action: TapeAction) => dispatchToSheet(sheet, action),
+    [sheet],
+  );
+
+  useFocusEffect(
+    useCallback(() => {
+      // The id changes if another tab's write turns this sheet into a copy.
+      navigation.dispatch(CommonActions.setParams({ sheetId: id }));
+      usePlace.change({ openSheetId: id });
+      // An offer to undo must not outlive the tape that it would change.
+      return () => {
+        if (useNotice.getState().notice?.action) dismissNotice();
+      };
+    }, [id, navigation]),
+  );
+
+  return (
+    <>
+      <Calculator
+        store={sheet}
+        dispatch={dispatch}
+        format={format}
+        header={
+          <Header
+            title={name}
+            titleAction={{
+              label: t("tape.rename", { name }),
+              testID: "sheet-name",
+              onPress: () => setIsRenaming(true),
+            }}
+          >
+            <HistoryButtons />
+            <ShareButton sheet={sheet} />
+          </Header>
+        }
+      />
+      {isRenaming && (
+        <RenameSheetDialog
+          sheet={sheet}
+          onDismiss={() => setIsRenaming(false)}
+        />
+      )}
+    </>
+  );
+};

@@ -1,0 +1,44 @@
+import type { ScreenRow } from "@paper-tape/common/share/screen";
+import type { FC } from "react";
+import { Text, View } from "react-native";
+
+import { useRowStyles } from "../styles/useRowStyles";
+
+type RowFaceProps = { row: ScreenRow };
+
+export const RowFace: FC<RowFaceProps> = ({ row }) => {
+  const styles = useRowStyles();
+
+  return (
+    <>
+      <View style={styles.line}>
+        <Text style={styles.operator}>{row.operator}</Text>
+        <View style={styles.figures}>
+          {row.label !== "" && <Text style={styles.label}>{row.label}</Text>}
+          <Text style={styles.operand} testID="row-operand">
+            {row.operand}
+          </Text>
+          {row.amount !== "" && (
+            <Text style={styles.amount}>({row.amount})</Text>
+          )}
+          <Text
+            style={[
+              styles.result,
+              row.kind === "total" && styles.totalResult,
+              row.isAlarming && styles.alarming,
+            ]}
+            testID="row-result"
+          >
+            {row.result}
+          </Text>
+        </View>
+      </View>
+      {row.actsOn !== "" && <Text style={styles.actsOn}>{row.actsOn}</Text>}
+      {row.reason !== "" && (
+        <Text style={[styles.note, styles.alarming]}>{row.reason}</Text>
+      )}
+      {row.comment !== "" && <Text style={styles.note}>{row.comment}</Text>}
+      {row.isEditing && <View style={styles.editMark} />}
+    </>
+  );
+};

@@ -1,0 +1,125 @@
+import { formatForCopy } from "@paper-tape/common/format/formatNumber";
+import { displayRows } from "@paper-tape/common/share/rows";
+import { rowText } from "@paper-tape/common/share/text";
+import {
+  changedSourceOf,
+  totalsToAddUp,
+} from "@paper-tape/common/tape/carrying";
+import { resultAt } from "@paper-tape/common/tape/results";
+import type { TapeState } from "@paper-tape/common/tape/state";
+import { lineAt } from "@paper-tape/common/tape/tape";
+import { ERROR } from "@paper-tape/common/tape/value";
+
+import {
+  copyWithNotice,
+  dismissNotice,
+  showNotice,
+  useNotice,
+} from "@/state/notices";
+import { t } from "@/translations/t";
+
+import type { TapeControl } from "../hooks/useTape";
+
+export const COMMAND_ICONS = {
+  update: "refresh",
+  carry: "arrow-down-right",
+  sum: "sigma",
+  reuse: "arrow-collapse-down",
+  insert: "table-row-plus-after",
+  comment: "comment-text-outline",
+  uncomment: "comment-remove-outline",
+  highlight: "marker",
+  unhighlight: "marker-cancel",
+  duplicate: "content-duplicate",
+  "copy-line": "content-copy",
+  "copy-result": "numeric",
+  delete: "trash-can-outline",
+  drop: "delete-sweep-outline",
+} as const;
+
+export type RowCommand = keyof typeof COMMAND_ICONS;
+
+/** The commands that need no dialog. */
+export type InstantCommand = Exclude<RowCommand, "comment" | "highlight">;
+
+export const COPY_COMMANDS = ["copy-line", "copy-result"] as const;
+
+/** What a row's menu offers, in its order. */
+export const commandsFor = (
+  state: TapeState,
+  index: number,
+  isPro: boolean,
+): RowCommand[] => {
+  const line = lineAt(state.tape, index);
+  if (!line) return [];
+  const hasResult = resultAt(state.tape, index) !== ERROR;
+  const isTotal = line.op === "=";
+  const isOffered: Partial<Record<RowCommand, boolean>> = {
+    update: (changedSourceOf(state.tape, line)?.result ?? ERROR) !== ERROR,
+    carry: hasResult,
+    reuse: hasResult,
+    duplicate: hasResult || !isTotal,
+    sum: isTotal && totalsToAddUp(state).length > 0,
+    // With Pro, the comment and highlight dialogs remove them.
+    uncomment: !isPro && Boolean(line.comment),
+    unhighlight: !isPro && Boolean(line.highlight),
+  };
+  const commands = Object.keys(COMMAND_ICONS) as RowCommand[];
+  return commands.filter((command) => isOffered[command] ?? true);
+};
+
+const offerUndo = ({ store, dispatch }: TapeControl, text: string): void => {
+  showNotice(text, {
+    label: t("general.undo"),
+    onPress: () => dispatch({ type: "undo" }),
+  });
+  // After the next change, Undo would take back something else.
+  const { state } = store.getState();
+  const { notice } = useNotice.getState();
+  const unsubscribe = store.subscribe((next) => {
+    if (next.state === state) return;
+    unsubscribe();
+    if (useNotice.getState().notice === notice) dismissNotice();
+  });
+};
+
+const copy = (
+  { store, format }: TapeControl,
+  index: number,
+  isLine: boolean,
+): void => {
+  const { tape } = store.getState().state;
+  const [row] = displayRows(tape, format, index, index + 1);
+  if (!row) return;
+  void copyWithNotice(
+    isLine ? rowText(row) : formatForCopy(resultAt(tape, index), format),
+  );
+};
+
+export const runRowCommand = (
+  control: TapeControl,
+  command: InstantCommand,
+  index: number,
+): void => {
+  const { dispatch } = control;
+  switch (command) {
+    case "copy-line":
+    case "copy-result":
+      copy(control, index, command === "copy-line");
+      dispatch({ type: "finish" });
+      return;
+    case "uncomment":
+      return void dispatch({ type: "comment", index, comment: "" });
+    case "unhighlight":
+      return void dispatch({ type: "highlight", index, highlight: undefined });
+    case "delete":
+    case "drop":
+      if (!dispatch({ type: command, index })) return;
+      return offerUndo(
+        control,
+        t(command === "drop" ? "tape.deletedGroup" : "tape.deletedLine"),
+      );
+    default:
+      dispatch({ type: command, index });
+  }
+};

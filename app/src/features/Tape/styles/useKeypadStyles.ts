@@ -1,0 +1,56 @@
+import type { KeyRole } from "@paper-tape/common/tape/keypad";
+
+import { createStyleHook } from "@/context/createStyleHook";
+import { FONTS } from "@/context/fonts";
+
+const KEY_ROWS = 5;
+
+export const useKeypadStyles = createStyleHook(
+  ({ keypad }, { height, isLandscape, scaled }) => {
+    const gap = scaled(isLandscape ? 6 : 8);
+    const keyHeight = Math.min(Math.max(Math.round(height * 0.068), 50), 76);
+    const face = (role: KeyRole) => ({
+      backgroundColor: keypad.keys[role].background,
+      borderColor: keypad.keys[role].border,
+    });
+    const pressedFace = (role: KeyRole) => ({
+      backgroundColor: keypad.keys[role].pressed,
+    });
+    const label = (role: KeyRole) => ({
+      fontFamily: role === "digit" ? FONTS.regular : FONTS.semibold,
+      fontSize: scaled(isLandscape ? 23 : 26),
+      color: keypad.keys[role].text,
+    });
+    return {
+      keypad: {
+        flexDirection: "row",
+        gap,
+        ...(isLandscape
+          ? { flex: 1, maxHeight: 520 }
+          : { height: KEY_ROWS * keyHeight + (KEY_ROWS - 1) * gap }),
+      },
+      mainKeys: { flex: 4, gap },
+      landscapeKeys: { flex: 3, gap },
+      keyRow: { flex: 1, flexDirection: "row", gap },
+      key: {
+        flex: 1,
+        alignItems: "center",
+        justifyContent: "center",
+        borderRadius: keypad.radius,
+        borderWidth: keypad.borderWidth,
+        boxShadow: keypad.shadow || undefined,
+        userSelect: "none",
+      },
+      digit: face("digit"),
+      operator: face("operator"),
+      equals: face("equals"),
+      digitPressed: pressedFace("digit"),
+      operatorPressed: pressedFace("operator"),
+      equalsPressed: pressedFace("equals"),
+      digitLabel: label("digit"),
+      operatorLabel: label("operator"),
+      equalsLabel: label("equals"),
+      smallLabel: { fontSize: scaled(17) },
+    };
+  },
+);

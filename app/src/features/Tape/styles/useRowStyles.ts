@@ -1,0 +1,114 @@
+import type { TextStyle } from "react-native";
+
+import { createStyleHook } from "@/context/createStyleHook";
+import { FONTS } from "@/context/fonts";
+
+export const ROW_HEIGHT = 44;
+
+export const useRowStyles = createStyleHook(
+  ({ colors }, { scaled, fontScale }) => {
+    const gutter = scaled(22) * fontScale;
+    const figure = {
+      maxWidth: "100%",
+      textAlign: "right",
+      fontFamily: FONTS.regular,
+      fontVariant: ["tabular-nums" as const],
+    } satisfies TextStyle;
+    const smallPrint = {
+      fontFamily: FONTS.regular,
+      fontSize: scaled(13),
+      color: colors.muted,
+    };
+    return {
+      row: {
+        minHeight: scaled(ROW_HEIGHT),
+        justifyContent: "center",
+        paddingHorizontal: 14,
+        paddingVertical: 5,
+        backgroundColor: colors.paper,
+      },
+      yellow: { backgroundColor: colors.highlights.yellow },
+      green: { backgroundColor: colors.highlights.green },
+      red: { backgroundColor: colors.highlights.red },
+      blue: { backgroundColor: colors.highlights.blue },
+      pressed: { backgroundColor: colors.card },
+      totalRow: { borderTopWidth: 1, borderTopColor: colors.text },
+      editMark: {
+        position: "absolute",
+        inset: 1,
+        borderWidth: 2,
+        borderRadius: 10,
+        borderColor: colors.primary,
+        pointerEvents: "none",
+      },
+      line: { flexDirection: "row", alignItems: "baseline" },
+      operator: {
+        width: gutter,
+        fontFamily: FONTS.semibold,
+        fontSize: scaled(17),
+        color: colors.primary,
+      },
+      // Figures that don't fit side by side go under each other, whole.
+      figures: {
+        flex: 1,
+        flexDirection: "row",
+        flexWrap: "wrap",
+        alignItems: "baseline",
+        justifyContent: "flex-end",
+        columnGap: 6,
+      },
+      label: { ...smallPrint, flexGrow: 1 },
+      operand: { ...figure, fontSize: scaled(18), color: colors.text },
+      amount: { ...figure, fontSize: scaled(13), color: colors.muted },
+      result: {
+        ...figure,
+        minWidth: "36%",
+        paddingLeft: 6,
+        fontSize: scaled(15),
+        color: colors.muted,
+      },
+      totalResult: {
+        fontFamily: FONTS.bold,
+        fontSize: scaled(19),
+        color: colors.text,
+      },
+      alarming: { color: colors.negative },
+      note: { ...smallPrint, marginLeft: gutter },
+      actsOn: { ...smallPrint, textAlign: "right", marginRight: "34%" },
+      sourceHint: {
+        minHeight: 44,
+        paddingLeft: 14 + gutter,
+        paddingRight: 14,
+        flexDirection: "row",
+        alignItems: "center",
+        gap: 12,
+        backgroundColor: colors.card,
+      },
+      sourceText: { ...smallPrint, flex: 1 },
+      sourceAction: {
+        fontFamily: FONTS.semibold,
+        fontSize: scaled(14),
+        color: colors.primary,
+      },
+      swipeActions: {
+        flexDirection: "row",
+        width: scaled(264),
+        maxWidth: "86%",
+      },
+      swipeAction: {
+        flex: 1,
+        alignItems: "center",
+        justifyContent: "center",
+        backgroundColor: colors.primary,
+      },
+      swipeDelete: { backgroundColor: colors.negative },
+      swipePressed: { opacity: 0.8 },
+      swipeLabel: {
+        fontFamily: FONTS.semibold,
+        fontSize: scaled(10),
+        color: colors.onPrimary,
+        textAlign: "center",
+      },
+    };
+  },
+);

@@ -1,0 +1,48 @@
+import type { FC } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+
+import { ActionButton } from "@/components/ActionButton";
+import { MessageCard } from "@/components/MessageCard";
+import { NoticeBar } from "@/components/NoticeBar";
+import { Screen } from "@/components/Screen";
+import { LayoutProvider } from "@/context/LayoutContext";
+import { ThemeProvider } from "@/context/ThemeContext";
+import { t } from "@/translations/t";
+
+import { Navigator } from "./Navigator";
+import { useStartUp } from "./useStartUp";
+
+export const App: FC = () => {
+  const startUp = useStartUp();
+
+  if (startUp.status === "loading") return null;
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <LayoutProvider>
+            <ThemeProvider topLayer={<NoticeBar />}>
+              {startUp.status === "ready" ? (
+                <Navigator resumed={startUp.resumed} />
+              ) : (
+                <Screen>
+                  <MessageCard
+                    icon="database-alert-outline"
+                    title={t("general.startFailed")}
+                    hint={t("general.startFailedHint")}
+                  >
+                    <ActionButton mode="contained" onPress={startUp.retry}>
+                      {t("general.retry")}
+                    </ActionButton>
+                  </MessageCard>
+                </Screen>
+              )}
+            </ThemeProvider>
+          </LayoutProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+};

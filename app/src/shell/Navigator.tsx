@@ -1,0 +1,45 @@
+import {
+  createStaticNavigation,
+  type InitialState,
+} from "@react-navigation/native";
+import { type FC, useMemo } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { navigationThemeOf } from "@/context/libraryThemes";
+import { useLook } from "@/context/ThemeContext";
+import { useOverlays } from "@/state/overlays";
+import { t } from "@/translations/t";
+
+import { linking } from "./linking";
+import { screens } from "./screens";
+import { useLifecycle } from "./useLifecycle";
+
+const Navigation = createStaticNavigation(screens);
+const documentTitle = { formatter: () => t("general.appName") };
+
+type NavigatorProps = { resumed: InitialState | undefined };
+
+export const Navigator: FC<NavigatorProps> = ({ resumed }) => {
+  const look = useLook();
+  const isCovered = useOverlays((state) => state.count > 0);
+
+  useLifecycle();
+
+  const navigation = useMemo(
+    () => (
+      <Navigation
+        initialState={resumed}
+        linking={linking}
+        theme={navigationThemeOf(look)}
+        documentTitle={documentTitle}
+      />
+    ),
+    [resumed, look],
+  );
+
+  return (
+    <View aria-hidden={isCovered} style={StyleSheet.absoluteFill}>
+      {navigation}
+    </View>
+  );
+};

@@ -1,0 +1,50 @@
+import type { InitialState } from "@react-navigation/native";
+import { loadAsync } from "expo-font";
+import { getInitialURL, parse } from "expo-linking";
+import { useEffect, useState } from "react";
+
+import { FONT_ASSETS } from "@/context/fonts";
+import { loadState } from "@/state/load";
+import { usePlace } from "@/state/place";
+import { loadSheet } from "@/state/sheets/library";
+
+type StartUp =
+  | { status: "loading" }
+  | { status: "failed"; retry: () => void }
+  | { status: "ready"; resumed: InitialState | undefined };
+
+/** The sheet that was open, unless a link says where to go. */
+const placeToResume = async (): Promise<InitialState | undefined> => {
+  const url = await getInitialURL();
+  const sheetId = usePlace.getState().openSheetId;
+  if ((url && parse(url).path) || !sheetId) return undefined;
+  if (!(await loadSheet(sheetId))) return undefined;
+  return {
+    routes: [{ name: "Sheets" }, { name: "Tape", params: { sheetId } }],
+  };
+};
+
+const start = async (): Promise<InitialState | undefined> => {
+  const [resumed] = await Promise.all([
+    loadState().then(placeToResume),
+    // The system's font will do.
+    loadAsync(FONT_ASSETS).catch(() => undefined),
+  ]);
+  return resumed;
+};
+
+export const useStartUp = (): StartUp => {
+  const [startUp, setStartUp] = useState<StartUp>({ status: "loading" });
+
+  useEffect(() => {
+    const attempt = (): void => {
+      start().then(
+        (resumed) => setStartUp({ status: "ready", resumed }),
+        () => setStartUp({ status: "failed", retry: attempt }),
+      );
+    };
+    attempt();
+  }, []);
+
+  return startUp;
+};

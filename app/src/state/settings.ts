@@ -1,0 +1,36 @@
+import { numberFormatSchema } from "@paper-tape/common/format/numberFormat";
+import { ANGLE_UNITS } from "@paper-tape/common/tape/line";
+import { z } from "zod";
+
+import { STORAGE_KEYS } from "@/device/storageKeys";
+
+import { createStoredState } from "./storedState";
+
+const settingsSchema = z.object({
+  mode: z.enum(["auto", "light", "dark"]),
+  skinId: z.string(),
+  themeId: z.string().optional(),
+  /** A built-in accent's name, or a picked `#rrggbb`. */
+  accent: z.string(),
+  sound: z.boolean(),
+  haptics: z.boolean(),
+  angle: z.enum(ANGLE_UNITS),
+  /** Absent until the user sets one: the device's separators apply. */
+  format: numberFormatSchema.optional(),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+/** The user's choices, whether or not Pro lets them apply: see `pro.ts`. */
+export const useSettings = createStoredState<Settings>(
+  STORAGE_KEYS.settings,
+  settingsSchema,
+  {
+    mode: "auto",
+    skinId: "glass",
+    accent: "violet",
+    sound: false,
+    haptics: true,
+    angle: "deg",
+  },
+);

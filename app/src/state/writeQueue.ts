@@ -1,0 +1,53 @@
+import { create } from "zustand";
+
+const COALESCE_MS = 150;
+const RETRY_MS = 2000;
+
+type Write = () => Promise<void>;
+
+/** A write reads the latest state when it runs, so one run serves many changes. */
+const waiting = new Set<Write>();
+let timer: ReturnType<typeof setTimeout> | undefined;
+let lastTurn: Promise<unknown> = Promise.resolve();
+
+export const useWriteStatus = create(() => ({ hasFailed: false }));
+
+/** Runs storage work after all that was started before it. */
+export const inTurn = <Result>(
+  work: () => Promise<Result>,
+): Promise<Result> => {
+  const turn = lastTurn.then(work);
+  lastTurn = turn.catch(() => undefined);
+  return turn;
+};
+
+const flushIn = (delay: number): void => {
+  timer ??= setTimeout(() => void flushWrites(), delay);
+};
+
+/** Writes all that is waiting. Resolves to whether all of it is now stored. */
+export const flushWrites = (): Promise<boolean> => {
+  clearTimeout(timer);
+  timer = undefined;
+
+  return inTurn(async () => {
+    let hasFailed = false;
+    for (const write of [...waiting]) {
+      waiting.delete(write);
+      try {
+        await write();
+      } catch {
+        waiting.add(write);
+        hasFailed = true;
+      }
+    }
+    useWriteStatus.setState({ hasFailed });
+    if (hasFailed) flushIn(RETRY_MS);
+    return !hasFailed;
+  });
+};
+
+export const scheduleWrite = (write: Write): void => {
+  waiting.add(write);
+  flushIn(COALESCE_MS);
+};

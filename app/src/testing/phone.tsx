@@ -1,0 +1,81 @@
+import { keysOfToken } from "@paper-tape/common/testing/steps";
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  within,
+} from "@testing-library/react-native";
+
+import { App } from "@/shell/App";
+import { useEntitlement } from "@/state/entitlement";
+import { useMemory } from "@/state/memory";
+import { dismissNotice } from "@/state/notices";
+import { usePlace } from "@/state/place";
+import { useSettings } from "@/state/settings";
+import { useCards } from "@/state/sheets/cards";
+import { deleteSheet } from "@/state/sheets/library";
+import { flushWrites } from "@/state/writeQueue";
+
+import { disk } from "./fakeStorage";
+
+const LIST_LAYOUT = {
+  nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 2000 } },
+};
+
+beforeEach(() => jest.useFakeTimers());
+
+afterEach(async () => {
+  disk.intercept = undefined;
+  await flushWrites();
+  for (const id of Object.keys(useCards.getState().cards))
+    await deleteSheet(id);
+  disk.records.clear();
+  dismissNotice();
+  for (const store of [useSettings, useEntitlement, useMemory, usePlace])
+    await store.load();
+});
+
+/** Lets promises, frames and writes run, and gives each list its size. */
+export const settle = async (ms = 300) => {
+  await act(() => jest.advanceTimersByTimeAsync(0));
+  for (const list of screen.queryAllByTestId(/^(tape|sheets)$/)) {
+    fireEvent(list, "layout", LIST_LAYOUT);
+  }
+  await act(() => jest.advanceTimersByTimeAsync(ms));
+};
+
+export const launch = async () => {
+  render(<App />);
+  await settle();
+  await settle();
+};
+
+export const press = async (testID) => {
+  fireEvent.press(screen.getByTestId(testID));
+  await settle();
+};
+
+/** Presses keys: `12.50 + 3.20 =`. */
+export const type = async (keys) => {
+  for (const key of keys.split(" ").flatMap(keysOfToken)) {
+    fireEvent.press(screen.getByTestId(`key-${key}`));
+  }
+  await settle();
+};
+
+const partOfRow = (number, part) =>
+  within(screen.getByTestId(`row-${number}`)).getByTestId(`row-${part}`);
+
+export const resultOfRow = (number) => partOfRow(number, "result");
+
+export const tapRow = async (number) => {
+  fireEvent.press(partOfRow(number, "operand"));
+  await settle();
+};
+
+export const rowAction = async (number, action) => {
+  fireEvent(partOfRow(number, "operand"), "longPress");
+  await settle();
+  await press(`action-${action}`);
+};

@@ -1,0 +1,29 @@
+jest.mock("react-native-worklets", () =>
+  require("react-native-worklets/src/mock"),
+);
+jest.mock("react-native-keyboard-controller", () =>
+  require("react-native-keyboard-controller/jest"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock(
+  "@react-native-async-storage/async-storage",
+  () => require("./fakeStorage").fakeStorage,
+);
+jest.mock("expo-crypto", () => ({
+  getRandomValues: (bytes) => require("node:crypto").randomFillSync(bytes),
+}));
+jest.mock("expo-localization", () => ({
+  getLocales: () => [{ decimalSeparator: ".", digitGroupingSeparator: "," }],
+}));
+jest.mock("expo-audio", () => ({
+  createAudioPlayer: jest.fn(() => ({ play: jest.fn(), seekTo: jest.fn() })),
+  setAudioModeAsync: jest.fn(),
+}));
+jest.mock("expo-key-event", () => ({ useKeyEventListener: jest.fn() }));
+jest.mock("expo-linking", () => ({
+  ...jest.requireActual("expo-linking"),
+  getInitialURL: () => require("react-native").Linking.getInitialURL(),
+}));

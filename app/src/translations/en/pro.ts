@@ -1,0 +1,3 @@
+export const pro = {
+  title: "Paper Tape Pro",
+} as const;

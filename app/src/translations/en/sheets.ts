@@ -1,0 +1,33 @@
+export const sheets = {
+  title: "Sheets",
+  settings: "Settings",
+  untitled: "Untitled",
+  copyName: "{{name}} copy",
+  new: "New sheet",
+  emptyTitle: "No sheets yet",
+  emptyHint:
+    "A sheet keeps a tape of figures: one for each client, project or month.",
+  lineCount_one: "1 line",
+  lineCount_other: "{{lines}} lines",
+  today: "Today",
+  yesterday: "Yesterday",
+  card: "{{name}}, total {{total}}, {{lines}}, updated {{date}}",
+  pinned: "Pinned",
+  linked: "Shared by link",
+  more: "Actions for {{name}}",
+  rename: "Rename",
+  renameTitle: "Rename sheet",
+  nameLabel: "Sheet name",
+  duplicate: "Duplicate",
+  delete: "Delete",
+  deleteTitle: "Delete “{{name}}”?",
+  deleteHint: "The sheet and all its lines are removed. This can't be undone.",
+  deleteFailed: "Couldn't delete the sheet: storage is unavailable.",
+  unreadable: "Unreadable sheet",
+  unreadableHint:
+    "It is damaged, or was saved by a newer version of the app. It is kept as it is.",
+  missing: "This sheet isn't on this device",
+  missingHint: "It may have been deleted.",
+  forked:
+    "This sheet was also changed in another tab. Your changes are in “{{name}}”.",
+} as const;

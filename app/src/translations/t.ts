@@ -1,0 +1,22 @@
+import { createInstance } from "i18next";
+
+import { en } from "./en";
+
+declare module "i18next" {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+const i18n = createInstance();
+
+void i18n.init({
+  lng: "en",
+  resources: { en: { translation: en } },
+  initAsync: false,
+  showSupportNotice: false,
+  // React draws strings as text, so escaping would show as entities.
+  interpolation: { escapeValue: false },
+});
+
+export const t = i18n.getFixedT("en");

@@ -1,0 +1,58 @@
+import { keysOfToken } from "@paper-tape/common/testing/steps";
+import { expect } from "@playwright/test";
+
+export const openNewSheet = async (page) => {
+  await page.goto("/");
+  await page.getByTestId("new-sheet").click();
+  await expect(page.getByTestId("key-equals")).toBeVisible();
+};
+
+/** Clicks keys: `12.50 + 3.20 =`. */
+export const type = async (page, keys) => {
+  for (const key of keys.split(" ").flatMap(keysOfToken)) {
+    await page.getByTestId(`key-${key}`).click();
+  }
+};
+
+export const row = (page, number) => page.getByTestId(`row-${number}`);
+
+export const resultOfRow = (page, number) =>
+  row(page, number).getByTestId("row-result");
+
+export const rowAction = async (page, number, action) => {
+  await row(page, number).getByTestId("row-result").click({ button: "right" });
+  await page.getByTestId(`action-${action}`).click();
+};
+
+export const answerPrompt = async (page, text) => {
+  await page.getByTestId("prompt-input").fill(text);
+  await page.getByTestId("prompt-save").click();
+};
+
+export const rename = async (page, name) => {
+  await page.getByTestId("sheet-name").click();
+  await answerPrompt(page, name);
+};
+
+export const goBack = (page) =>
+  page.getByRole("button", { name: "Back", exact: true }).click();
+
+/** Pastes as Ctrl+V does, without the clipboard that parallel tests share. */
+export const paste = (page, text) =>
+  page.evaluate((text) => {
+    const clipboardData = new DataTransfer();
+    clipboardData.setData("text/plain", text);
+    document.body.dispatchEvent(
+      new ClipboardEvent("paste", { clipboardData, bubbles: true }),
+    );
+  }, text);
+
+/** Starts every page of a context as a user who owns Pro. Call before `goto`. */
+export const ownPro = (context) =>
+  context.addInitScript(() => {
+    localStorage["paper-tape/entitlement"] ??= JSON.stringify({
+      formatVersion: 1,
+      pro: true,
+      pending: false,
+    });
+  });

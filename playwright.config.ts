@@ -1,0 +1,38 @@
+import { mkdtempSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+
+import { defineConfig } from "@playwright/test";
+
+import { launchOptions, PORTRAIT } from "./e2e/support/browser";
+
+const port = process.env.TEST_PORT ?? "4310";
+
+export default defineConfig({
+  testDir: "e2e",
+  fullyParallel: true,
+  forbidOnly: true,
+  reporter: "list",
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  use: {
+    baseURL: `http://localhost:${port}`,
+    viewport: PORTRAIT,
+    locale: "en-US",
+    permissions: ["clipboard-read", "clipboard-write"],
+    launchOptions,
+  },
+  webServer: {
+    command: "node scripts/build.mjs dist/web-trial && node dist/relay.cjs",
+    url: `http://localhost:${port}/health`,
+    timeout: 600_000,
+    env: {
+      PORT: port,
+      EXPO_PUBLIC_BILLING: "local",
+      WEB_DIR: join(__dirname, "dist/web-trial"),
+      DATA_DIR: mkdtempSync(join(tmpdir(), "paper-tape-")),
+      DATABASE_URL: "",
+      RATE_LIMIT_PER_MINUTE: "10000",
+    },
+  },
+});

@@ -32,6 +32,7 @@ const importDirection = (root, layers, forbiddenEverywhere) =>
       .join("|");
     const upward = {
       regex: `^(@/|(\\.\\./)+)(${above})(/|$)`,
+      caseSensitive: true,
       message: `${layer} may import only the folders below it.`,
     };
     return {

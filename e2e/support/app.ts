@@ -56,3 +56,39 @@ export const ownPro = (context) =>
       pending: false,
     });
   });
+
+/** Stores each list of lines as a sheet, with ids "0", "1", … Call before `goto`. */
+export const storeSheets = async (page, sheets, settings) => {
+  const now = new Date().toISOString();
+  const records = sheets.map((lines, id) => [
+    `paper-tape/sheet/${id}`,
+    {
+      revision: 1,
+      name: `Sheet ${id}`,
+      kind: "normal",
+      createdAt: now,
+      updatedAt: now,
+      tape: { lines },
+    },
+  ]);
+  if (settings) {
+    const usual = {
+      mode: "auto",
+      skinId: "glass",
+      accent: "violet",
+      sound: false,
+      haptics: true,
+      angle: "deg",
+    };
+    records.push(["paper-tape/settings", { ...usual, ...settings }]);
+  }
+  const texts = records.map(([key, fields]) => [
+    key,
+    JSON.stringify({ formatVersion: 1, ...fields }),
+  ]);
+  // Any page of the same origin that is not the app will do.
+  await page.goto("/favicon.ico");
+  await page.evaluate((texts) => {
+    for (const [key, text] of texts) localStorage.setItem(key, text);
+  }, texts);
+};

@@ -70,7 +70,10 @@ export const TextPrompt: FC<TextPromptProps> = ({
         testID="prompt-input"
       />
       <Text variant="bodySmall" style={styles.counter}>
-        {t("general.characterCount", { length: String(text.length), limit: String(maxLength) })}
+        {t("general.characterCount", {
+          length: String(text.length),
+          limit: String(maxLength),
+        })}
       </Text>
     </Dialog>
   );

@@ -10,25 +10,44 @@ const useKeyEventListener = isRunningInExpoGo()
   : // eslint-disable-next-line @typescript-eslint/no-require-imports
     (require("expo-key-event") as typeof KeyEvents).useKeyEventListener;
 
-const keyOf = ({ key, character }: KeyEvents.KeyReleaseEvent | KeyEvents.KeyPressEvent): string => {
-  const named = /Enter|Backspace|Escape/.exec(key)?.[0] ?? (character === "\n" || character === "\r" ? "Enter" : undefined);
+const keyOf = ({
+  key,
+  character,
+}: KeyEvents.KeyReleaseEvent | KeyEvents.KeyPressEvent): string => {
+  const named =
+    /Enter|Backspace|Escape/.exec(key)?.[0] ??
+    (character === "\n" || character === "\r" ? "Enter" : undefined);
   // With Ctrl held, a letter comes as no character, or as a control code.
-  return named ?? (character && character > " " ? character : key.replace("Key", ""));
+  return (
+    named ?? (character && character > " " ? character : key.replace("Key", ""))
+  );
 };
 
 /** Listens while there are handlers. */
-export const useHardwareKeyboard = (handlers: KeyboardHandlers | null): void => {
+export const useHardwareKeyboard = (
+  handlers: KeyboardHandlers | null,
+): void => {
   useKeyEventListener(
     (event) => {
       if (!handlers) return;
       const key = keyOf(event);
       const hasCommand = Boolean(event.ctrlKey || event.metaKey);
       if (hasCommand && key.toLowerCase() === "v") {
-        void readClipboard().catch(() => "").then(handlers.onPaste);
+        void readClipboard()
+          .catch(() => "")
+          .then(handlers.onPaste);
       } else {
-        handlers.onStroke({ key, hasCommand, hasShift: Boolean(event.shiftKey) });
+        handlers.onStroke({
+          key,
+          hasCommand,
+          hasShift: Boolean(event.shiftKey),
+        });
       }
     },
-    { listenOnMount: handlers !== null, captureModifiers: true, preventReload: true },
+    {
+      listenOnMount: handlers !== null,
+      captureModifiers: true,
+      preventReload: true,
+    },
   );
 };

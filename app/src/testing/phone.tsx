@@ -6,6 +6,7 @@ import {
   screen,
   within,
 } from "@testing-library/react-native";
+import { View } from "react-native";
 
 import { App } from "@/shell/App";
 import { useEntitlement } from "@/state/entitlement";
@@ -23,7 +24,11 @@ const LIST_LAYOUT = {
   nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 2000 } },
 };
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => {
+  jest.useFakeTimers();
+  // A list takes no touches until it has measured its rows.
+  View.prototype.measure = (report) => report(0, 0, 390, 44);
+});
 
 afterEach(async () => {
   disk.intercept = undefined;

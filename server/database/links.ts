@@ -1,3 +1,5 @@
+import type { CompiledQuery } from "kysely";
+
 import type { Connection, Database, LinkRow } from "./connect";
 
 /** The shape of the JSON in `snapshot`. */
@@ -10,10 +12,17 @@ type LinkHead = Pick<LinkRow, "version" | "owner_hash" | "edit_hash">;
 export class LinkStore {
   private readonly db: Database;
   private readonly wipe: Connection["wipe"];
+  /** Compiled once, since every view of a link runs it. */
+  private readonly headQuery: CompiledQuery<LinkHead>;
 
   constructor({ db, wipe }: Connection) {
     this.db = db;
     this.wipe = wipe;
+    this.headQuery = db
+      .selectFrom("links")
+      .select(["version", "owner_hash", "edit_hash"])
+      .where("id", "=", "")
+      .compile();
   }
 
   async ping(): Promise<void> {
@@ -49,12 +58,9 @@ export class LinkStore {
   }
 
   /** A link without its snapshot, which may be megabytes. */
-  findHead(id: string): Promise<LinkHead | undefined> {
-    return this.db
-      .selectFrom("links")
-      .select(["version", "owner_hash", "edit_hash"])
-      .where("id", "=", id)
-      .executeTakeFirst();
+  async findHead(id: string): Promise<LinkHead | undefined> {
+    const query = { ...this.headQuery, parameters: [id] };
+    return (await this.db.executeQuery<LinkHead>(query)).rows[0];
   }
 
   /** False if the link has moved on from `baseVersion`, or is gone. */

@@ -7,6 +7,7 @@ import { StyleSheet, View } from "react-native";
 
 import { navigationThemeOf } from "@/context/libraryThemes";
 import { useLook } from "@/context/ThemeContext";
+import { usePurchaseWatcher } from "@/features/Pro/hooks/usePurchaseWatcher";
 import { useOverlays } from "@/state/overlays";
 import { t } from "@/translations/t";
 
@@ -24,6 +25,7 @@ export const Navigator: FC<NavigatorProps> = ({ resumed }) => {
   const isCovered = useOverlays((state) => state.count > 0);
 
   useLifecycle();
+  usePurchaseWatcher();
 
   const navigation = useMemo(
     () => (

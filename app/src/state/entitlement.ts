@@ -4,13 +4,18 @@ import { STORAGE_KEYS } from "@/device/storageKeys";
 
 import { createStoredState } from "./storedState";
 
-export const useEntitlement = createStoredState(
+const entitlementSchema = z.object({
+  pro: z.boolean(),
+  pending: z.boolean(),
+  purchasedAt: z.iso.datetime().optional(),
+  transactionId: z.string().optional(),
+});
+
+export type Entitlement = z.infer<typeof entitlementSchema>;
+
+/** The store's last certain answer, so that Pro works offline. */
+export const useEntitlement = createStoredState<Entitlement>(
   STORAGE_KEYS.entitlement,
-  z.object({
-    pro: z.boolean(),
-    pending: z.boolean(),
-    purchasedAt: z.iso.datetime().optional(),
-    transactionId: z.string().optional(),
-  }),
+  entitlementSchema,
   { pro: false, pending: false },
 );

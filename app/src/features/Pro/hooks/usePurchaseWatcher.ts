@@ -1,0 +1,21 @@
+import { useEffect } from "react";
+import { AppState } from "react-native";
+
+import { billing } from "../services/billing";
+import { checkPurchase } from "../services/purchases";
+
+/** Asks the store at launch, on return to the app, and when it has news. */
+export const usePurchaseWatcher = (): void => {
+  useEffect(() => {
+    const check = (): void => void checkPurchase();
+    const stopWatching = billing.watch(check);
+    const subscription = AppState.addEventListener("change", (status) => {
+      if (status === "active") check();
+    });
+    check();
+    return () => {
+      stopWatching();
+      subscription.remove();
+    };
+  }, []);
+};

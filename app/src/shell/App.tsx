@@ -9,6 +9,7 @@ import { NoticeBar } from "@/components/NoticeBar";
 import { Screen } from "@/components/Screen";
 import { LayoutProvider } from "@/context/LayoutContext";
 import { ThemeProvider } from "@/context/ThemeContext";
+import { ShareProvider } from "@/features/Share/components/ShareProvider";
 import { t } from "@/translations/t";
 
 import { Navigator } from "./Navigator";
@@ -23,23 +24,25 @@ export const App: FC = () => {
       <SafeAreaProvider>
         <KeyboardProvider>
           <LayoutProvider>
-            <ThemeProvider topLayer={<NoticeBar />}>
-              {startUp.status === "ready" ? (
-                <Navigator resumed={startUp.resumed} />
-              ) : (
-                <Screen>
-                  <MessageCard
-                    icon="database-alert-outline"
-                    title={t("general.startFailed")}
-                    hint={t("general.startFailedHint")}
-                  >
-                    <ActionButton mode="contained" onPress={startUp.retry}>
-                      {t("general.retry")}
-                    </ActionButton>
-                  </MessageCard>
-                </Screen>
-              )}
-            </ThemeProvider>
+            <ShareProvider>
+              <ThemeProvider topLayer={<NoticeBar />}>
+                {startUp.status === "ready" ? (
+                  <Navigator resumed={startUp.resumed} />
+                ) : (
+                  <Screen>
+                    <MessageCard
+                      icon="database-alert-outline"
+                      title={t("general.startFailed")}
+                      hint={t("general.startFailedHint")}
+                    >
+                      <ActionButton mode="contained" onPress={startUp.retry}>
+                        {t("general.retry")}
+                      </ActionButton>
+                    </MessageCard>
+                  </Screen>
+                )}
+              </ThemeProvider>
+            </ShareProvider>
           </LayoutProvider>
         </KeyboardProvider>
       </SafeAreaProvider>

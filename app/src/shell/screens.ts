@@ -3,8 +3,12 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
 import { ProScreen } from "@/features/Pro/screens/ProScreen";
 import { SettingsScreen } from "@/features/Settings/screens/SettingsScreen";
+import { SharedScreen } from "@/features/Share/screens/SharedScreen";
 
 import { SheetsRoute, TapeRoute } from "./routes";
+
+// A swipe on a row must not drag the whole screen away.
+const tapeOptions = { fullScreenGestureEnabled: false };
 
 /** Every screen, with the path that leads to it in a link or the web build. */
 export const screens = createNativeStackNavigator({
@@ -15,8 +19,12 @@ export const screens = createNativeStackNavigator({
     Tape: {
       screen: TapeRoute,
       linking: "sheet/:sheetId",
-      // A swipe on a row must not drag the whole screen away.
-      options: { fullScreenGestureEnabled: false },
+      options: tapeOptions,
+    },
+    Shared: {
+      screen: SharedScreen,
+      linking: "shared/:linkId",
+      options: tapeOptions,
     },
     Pro: { screen: ProScreen, linking: "pro" },
     Settings: { screen: SettingsScreen, linking: "settings" },

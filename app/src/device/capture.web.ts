@@ -1,0 +1,28 @@
+import { domToBlob } from "modern-screenshot";
+
+import type { SharedFile } from "./fileKinds";
+import { writeFile } from "./files.web";
+
+/** Copying every computed style of every row takes several times as long. */
+const COPIED_STYLES =
+  `display position top left right bottom box-sizing width height
+  min-width flex-direction flex-grow flex-shrink flex-basis align-items justify-content
+  column-gap overflow transform background-color color direction unicode-bidi
+  margin-top margin-right margin-bottom margin-left
+  padding-top padding-right padding-bottom padding-left
+  border-top-width border-top-style border-top-color
+  font-family font-size font-variant-numeric line-height text-align
+  white-space overflow-wrap`.split(/\s+/);
+
+export const captureScale = (): number => 1;
+
+// view-shot's html2canvas places each word itself, without tabular figures.
+export const capturePng = async (
+  view: HTMLElement,
+  title: string,
+): Promise<SharedFile> =>
+  writeFile(
+    title,
+    "png",
+    await domToBlob(view, { includeStyleProperties: COPIED_STYLES }),
+  );

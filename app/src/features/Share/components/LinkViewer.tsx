@@ -1,0 +1,73 @@
+import {
+  formatResult,
+  isAlarmingResult,
+} from "@paper-tape/common/format/formatNumber";
+import type { ReadAnswer } from "@paper-tape/common/share/api";
+import { hasOpenGroup } from "@paper-tape/common/tape/groups";
+import { totalOf } from "@paper-tape/common/tape/results";
+import { startState } from "@paper-tape/common/tape/state";
+import { type FC, useMemo } from "react";
+import { View } from "react-native";
+import { Text } from "react-native-paper";
+import { createStore } from "zustand";
+
+import { Header } from "@/components/Header";
+import { Calculator } from "@/features/Tape/components/Calculator";
+import { t } from "@/translations/t";
+
+import { dateText, figureText } from "../services/wording";
+import { useShareStyles } from "../styles/useShareStyles";
+import { SaveCopyButton } from "./SaveCopyButton";
+
+const ignoreAction = (): boolean => false;
+
+type LinkViewerProps = { link: ReadAnswer };
+
+export const LinkViewer: FC<LinkViewerProps> = ({ link }) => {
+  const styles = useShareStyles();
+  const { name, lines, format } = link.snapshot;
+  const store = useMemo(
+    () => createStore(() => ({ state: startState(lines) })),
+    [lines],
+  );
+
+  const { tape } = store.getState().state;
+  const total = formatResult(totalOf(tape), format);
+  const label = hasOpenGroup(tape) ? "subtotal" : "total";
+
+  return (
+    <>
+      <Calculator
+        isReadOnly
+        store={store}
+        dispatch={ignoreAction}
+        format={format}
+        header={
+          <>
+            <Header title={name} />
+            <Text style={styles.caption}>
+              {t("share.shared.viewOnly", { date: dateText(link.updatedAt) })}
+            </Text>
+          </>
+        }
+      />
+      <View style={styles.footer}>
+        <SaveCopyButton name={name} store={store} mode="contained" />
+        <View accessible style={styles.summary}>
+          <Text style={styles.summaryLabel}>
+            {t(`share.shared.${label}`, { count: tape?.starts ?? 1 })}
+          </Text>
+          <Text
+            style={[
+              styles.summaryFigure,
+              isAlarmingResult(total) && styles.problem,
+            ]}
+            testID="subtotal"
+          >
+            {figureText(total, format)}
+          </Text>
+        </View>
+      </View>
+    </>
+  );
+};

@@ -1,0 +1,98 @@
+import {
+  type ConflictAnswer,
+  conflictAnswerSchema,
+  type CreateAnswer,
+  createAnswerSchema,
+  type CreateRequest,
+  errorAnswerSchema,
+  linkIdSchema,
+  type ReadAnswer,
+  readAnswerSchema,
+  type StopRequest,
+  type UpdateAnswer,
+  updateAnswerSchema,
+  type UpdateRequest,
+} from "@paper-tape/common/share/api";
+import axios, { type AxiosResponse } from "axios";
+import { z } from "zod";
+
+import { isProblem, LinkError } from "./linkError";
+import { relayUrl } from "./linkUrl";
+
+const TIMEOUT_MS = 10_000;
+
+const send = (
+  method: string,
+  url: string,
+  data?: object,
+): Promise<AxiosResponse<unknown>> =>
+  axios
+    .request({
+      baseURL: relayUrl(),
+      method,
+      url,
+      data,
+      timeout: TIMEOUT_MS,
+      validateStatus: null,
+    })
+    .catch(() => {
+      throw new LinkError("offline");
+    });
+
+/**
+ * Only the relay's own JSON is believed: a Wi-Fi sign-in page or a proxy can
+ * answer with any status, and its 404 must not pass for a stopped link.
+ */
+const answerIn = <Answer>(
+  { status, data }: AxiosResponse<unknown>,
+  expectedStatus: number,
+  schema: z.ZodType<Answer>,
+): Answer => {
+  const answer = status === expectedStatus && schema.safeParse(data);
+  if (answer && answer.success) return answer.data;
+
+  const reason = errorAnswerSchema.safeParse(data).data?.error;
+  if (!reason || status >= 500) throw new LinkError("unavailable");
+  throw status === 404
+    ? new LinkError("gone")
+    : new LinkError("refused", reason);
+};
+
+const pathOf = (linkId: string): string => {
+  if (!linkIdSchema.safeParse(linkId).success) throw new LinkError("gone");
+  return `/links/${linkId}`;
+};
+
+/** Fails if nothing answers. It sends nothing of a sheet. */
+export const reachRelay = async (): Promise<null> => {
+  await send("GET", "/health");
+  return null;
+};
+
+export const postLink = async (request: CreateRequest): Promise<CreateAnswer> =>
+  answerIn(await send("POST", "/links", request), 201, createAnswerSchema);
+
+export const getLink = async (linkId: string): Promise<ReadAnswer> =>
+  answerIn(await send("GET", pathOf(linkId)), 200, readAnswerSchema);
+
+export const putLink = async (
+  linkId: string,
+  request: UpdateRequest,
+): Promise<UpdateAnswer | ConflictAnswer> => {
+  const response = await send("PUT", pathOf(linkId), request);
+  return response.status === 409
+    ? answerIn(response, 409, conflictAnswerSchema)
+    : answerIn(response, 200, updateAnswerSchema);
+};
+
+/** A link that is gone already counts as deleted. */
+export const deleteLink = async (
+  linkId: string,
+  request: StopRequest,
+): Promise<void> => {
+  try {
+    answerIn(await send("DELETE", pathOf(linkId), request), 204, z.unknown());
+  } catch (error) {
+    if (!isProblem(error, "gone")) throw error;
+  }
+};

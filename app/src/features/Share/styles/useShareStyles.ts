@@ -1,0 +1,73 @@
+import { createStyleHook } from "@/context/createStyleHook";
+import { FONTS } from "@/context/fonts";
+import { LIGHT } from "@/context/look/palette";
+
+export const useShareStyles = createStyleHook(
+  ({ colors }, { height, insets, isLandscape, scaled }) => ({
+    muted: { color: colors.muted },
+    problem: { color: colors.negative },
+    status: { flexDirection: "row", alignItems: "center", gap: 10 },
+    grow: { flex: 1 },
+    buttons: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+    wideButton: { flexGrow: 1 },
+    url: {
+      padding: 12,
+      borderRadius: 12,
+      borderWidth: 1,
+      borderColor: colors.border,
+      backgroundColor: colors.page,
+    },
+    choice: {
+      minHeight: 44,
+      flexDirection: "row",
+      alignItems: "center",
+      gap: 10,
+    },
+    pressed: { opacity: 0.6 },
+    offScreen: { position: "absolute", top: 0, left: -10_000 },
+    imageCard: { gap: 8, paddingRight: 10 },
+    preview: {
+      flexGrow: 0,
+      maxHeight: height * (isLandscape ? 0.3 : 0.5),
+      borderRadius: 12,
+      backgroundColor: LIGHT.shape,
+    },
+    blankPreview: {
+      height: height * (isLandscape ? 0.3 : 0.5),
+      justifyContent: "center",
+    },
+    caption: { paddingHorizontal: 16, paddingBottom: 8, color: colors.muted },
+    editorBar: {
+      flexDirection: "row",
+      flexWrap: "wrap",
+      alignItems: "center",
+      justifyContent: "flex-end",
+      columnGap: 4,
+      paddingLeft: 16,
+      paddingRight: 10,
+      paddingBottom: 8,
+    },
+    editorStatus: { flexGrow: 1, color: colors.muted },
+    footer: {
+      width: "100%",
+      maxWidth: 760,
+      alignSelf: "center",
+      flexDirection: "row",
+      flexWrap: "wrap-reverse",
+      alignItems: "center",
+      gap: 12,
+      paddingHorizontal: 10,
+      paddingTop: isLandscape ? 0 : 10,
+      paddingBottom: isLandscape ? 8 : insets.bottom + 10,
+    },
+    summary: { flexGrow: 1, flexShrink: 1, paddingRight: 14 },
+    summaryLabel: { textAlign: "right", color: colors.muted },
+    summaryFigure: {
+      textAlign: "right",
+      fontFamily: FONTS.bold,
+      fontSize: scaled(24),
+      fontVariant: ["tabular-nums"],
+      color: colors.text,
+    },
+  }),
+);

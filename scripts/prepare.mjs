@@ -11,7 +11,7 @@ const isOwnInstall =
 
 const run = (...args) =>
   execFileSync(process.execPath, args, {
-    // `npm pack` prints the tarball's name, and nothing else, on stdout.
+    // Scripts read the tarball's name from the stdout of `npm pack`.
     stdio: ["ignore", process.stderr, process.stderr],
     // Empty, not unset, so that it overrides app/.env: no package may hold the
     // scripted store, which gives Pro away.

@@ -9,7 +9,6 @@ import {
   PostgresDialect,
   SqliteDialect,
 } from "kysely";
-import { LRUCache } from "lru-cache";
 import { Pool } from "pg";
 
 import type { Config } from "../config";
@@ -47,16 +46,8 @@ const sqliteEngine = (dataDir: string): Engine => {
   // An acknowledged write survives a power cut, and a stopped link is wiped.
   database.pragma("synchronous = FULL");
   database.pragma("secure_delete = ON");
-  // Kysely prepares a statement for every query, which costs as much as running it.
-  const statements = new LRUCache<string, Sqlite.Statement>({
-    max: 100,
-    memoMethod: (sql) => database.prepare(sql),
-  });
-  const prepare = (sql: string): Sqlite.Statement => statements.memo(sql);
   return {
-    dialect: new SqliteDialect({
-      database: { prepare, close: () => database.close() },
-    }),
+    dialect: new SqliteDialect({ database }),
     wipe: () => database.pragma("wal_checkpoint(TRUNCATE)"),
   };
 };

@@ -1,4 +1,4 @@
-import type { CompiledQuery } from "kysely";
+import DataLoader from "dataloader";
 
 import type { Connection, Database, LinkRow } from "./connect";
 
@@ -12,17 +12,15 @@ type LinkHead = Pick<LinkRow, "version" | "owner_hash" | "edit_hash">;
 export class LinkStore {
   private readonly db: Database;
   private readonly wipe: Connection["wipe"];
-  /** Compiled once, since every view of a link runs it. */
-  private readonly headQuery: CompiledQuery<LinkHead>;
+  /** Every view asks for a head: those that arrive together share one query. */
+  private readonly heads = new DataLoader<string, LinkHead | undefined>(
+    (ids) => this.findHeads(ids),
+    { cache: false, maxBatchSize: 50, batchScheduleFn: setImmediate },
+  );
 
   constructor({ db, wipe }: Connection) {
     this.db = db;
     this.wipe = wipe;
-    this.headQuery = db
-      .selectFrom("links")
-      .select(["version", "owner_hash", "edit_hash"])
-      .where("id", "=", "")
-      .compile();
   }
 
   async ping(): Promise<void> {
@@ -58,9 +56,19 @@ export class LinkStore {
   }
 
   /** A link without its snapshot, which may be megabytes. */
-  async findHead(id: string): Promise<LinkHead | undefined> {
-    const query = { ...this.headQuery, parameters: [id] };
-    return (await this.db.executeQuery<LinkHead>(query)).rows[0];
+  findHead(id: string): Promise<LinkHead | undefined> {
+    return this.heads.load(id);
+  }
+
+  private async findHeads(
+    ids: readonly string[],
+  ): Promise<(LinkHead | undefined)[]> {
+    const heads = await this.db
+      .selectFrom("links")
+      .select(["id", "version", "owner_hash", "edit_hash"])
+      .where("id", "in", [...new Set(ids)])
+      .execute();
+    return ids.map((id) => heads.find((head) => head.id === id));
   }
 
   /** False if the link has moved on from `baseVersion`, or is gone. */

@@ -5,9 +5,9 @@ const LIGHT = `--accent:#7c3aed;--page:#f8fafc;--shape:#f0ebfc;--paper:#fff;
 --text:#0f172a;--muted:#475569;--border:#e2e8f0;--alarm:#b91c1c;
 --yellow:#fef9c3;--green:#dcfce7;--red:#fee2e2;--blue:#dbeafe`;
 
-const DARK = `--accent:#c084fc;--page:#0f172a;--shape:#1b1e38;--paper:#172033;
+const DARK = `--accent:#c084fc;--page:#0f172a;--shape:#1b1d39;--paper:#172033;
 --text:#e2e8f0;--muted:#94a3b8;--border:#334155;--alarm:#f87171;
---yellow:#39320f;--green:#103624;--red:#451c24;--blue:#172f57`;
+--yellow:#383009;--green:#0f3523;--red:#4a1a20;--blue:#16305e`;
 
 const PAGE = `
 *{box-sizing:border-box;margin:0;padding:0}

@@ -107,6 +107,20 @@ describeDatabases("links", (newDatabase) => {
       { seed: 6, numRuns: 40 },
     ));
 
+  test("readers who come at once each get their own link", async () => {
+    const links = [];
+    for (let index = 0; index < 60; index += 1) {
+      const link = await relay.share(snapshotOf(`${index}`));
+      if (index % 3 === 0) await relay.unshare(link);
+      else await relay.read(link);
+      links.push(link);
+    }
+    const answers = await Promise.all(links.map(relay.read));
+    expect(answers.map(({ body }) => body.snapshot?.lines[0].result)).toEqual(
+      links.map((_, index) => (index % 3 === 0 ? undefined : `${index}`)),
+    );
+  });
+
   test("each token opens only its own door", async () => {
     const link = await relay.share(snapshotOf());
     const other = await relay.share(snapshotOf());

@@ -11,6 +11,7 @@ import {
 import { useColorScheme } from "react-native";
 import { PaperProvider, Portal } from "react-native-paper";
 
+import { applyColorScheme } from "@/device/colorScheme";
 import { useIsPro } from "@/state/pro";
 import { useSettings } from "@/state/settings";
 
@@ -46,6 +47,8 @@ export const ThemeProvider: FC<ThemeProviderProps> = ({
     [skinId, themeId, accent, isPro, isDark],
   );
   const paperTheme = useMemo(() => paperThemeOf(look), [look]);
+
+  useEffect(() => applyColorScheme(mode), [mode]);
 
   useEffect(() => {
     void setBackgroundColorAsync(look.colors.page);

@@ -3,10 +3,12 @@ import type { NumberFormat } from "@paper-tape/common/format/numberFormat";
 import { DEVICE_FORMAT } from "@/device/locale";
 
 import { useEntitlement } from "./entitlement";
-import { type Settings, useSettings } from "./settings";
+import { type LookChoice, type Settings, useSettings } from "./settings";
 import { useCards } from "./sheets/cards";
 
 const FREE_SHEETS = 3;
+const FREE_SKINS = ["glass", "paper", "slate"];
+const FREE_ACCENTS = ["violet", "blue", "green"];
 
 export const useIsPro = (): boolean => useEntitlement((state) => state.pro);
 
@@ -16,6 +18,20 @@ export const canAddSheet = (): boolean =>
   Object.values(useCards.getState().cards).filter(
     (card) => card.kind === "normal",
   ).length < FREE_SHEETS;
+
+/** The part of a choice that applies. The rest stays stored for when Pro is back. */
+export const lookChoiceFor = (
+  chosen: LookChoice,
+  isPro: boolean,
+): LookChoice => {
+  if (isPro) return chosen;
+  const usual = useSettings.getInitialState();
+  return {
+    skinId: FREE_SKINS.includes(chosen.skinId) ? chosen.skinId : usual.skinId,
+    themeId: undefined,
+    accent: FREE_ACCENTS.includes(chosen.accent) ? chosen.accent : usual.accent,
+  };
+};
 
 export const numberFormatFor = (
   chosen: Settings["format"],

@@ -21,6 +21,8 @@ const settingsSchema = z.object({
 
 export type Settings = z.infer<typeof settingsSchema>;
 
+export type LookChoice = Pick<Settings, "skinId" | "themeId" | "accent">;
+
 /** The user's choices, whether or not Pro lets them apply: see `pro.ts`. */
 export const useSettings = createStoredState<Settings>(
   STORAGE_KEYS.settings,

@@ -1,57 +1,80 @@
 import type { Highlight } from "@paper-tape/common/tape/line";
 
-export type Palette = {
-  primary: string;
-  onPrimary: string;
-  page: string;
-  /** The faint shapes behind each screen. */
-  shape: string;
-  card: string;
-  cardOutline: string;
-  paper: string;
+import { type Accent, accentOf } from "./accents";
+import { inHueOf, legibleOn } from "./colour";
+import { STANDARD_THEME, type Surfaces, type Theme } from "./themes";
+
+type Inks = {
   text: string;
   muted: string;
-  border: string;
   negative: string;
   highlights: Record<Highlight, string>;
 };
 
-export const LIGHT: Palette = {
-  primary: "#7c3aed",
-  onPrimary: "#f8fafc",
-  page: "#f8fafc",
-  shape: "#efebfb",
-  card: "#f5f3ff",
-  cardOutline: "#a855f7",
-  paper: "#ffffff",
-  text: "#0f172a",
-  muted: "#475569",
-  border: "#e2e8f0",
-  negative: "#b91c1c",
-  highlights: {
-    yellow: "#fef9c3",
-    green: "#dcfce7",
-    red: "#fee2e2",
-    blue: "#dbeafe",
+export type Palette = Surfaces & Inks & { primary: string; onPrimary: string };
+
+export type Mode = "light" | "dark";
+
+const INKS: Record<Mode, Inks> = {
+  light: {
+    text: "#0f172a",
+    muted: "#475569",
+    negative: "#b91c1c",
+    highlights: {
+      yellow: "#fef9c3",
+      green: "#dcfce7",
+      red: "#fee2e2",
+      blue: "#dbeafe",
+    },
+  },
+  dark: {
+    text: "#e2e8f0",
+    muted: "#94a3b8",
+    negative: "#f87171",
+    highlights: {
+      yellow: "#383009",
+      green: "#0f3523",
+      red: "#4a1a20",
+      blue: "#16305e",
+    },
   },
 };
 
-export const DARK: Palette = {
-  primary: "#c084fc",
-  onPrimary: "#0f172a",
-  page: "#0f172a",
-  shape: "#1b1d39",
-  card: "#1e293b",
-  cardOutline: "#475569",
-  paper: "#172033",
-  text: "#e2e8f0",
-  muted: "#94a3b8",
-  border: "#334155",
-  negative: "#f87171",
-  highlights: {
-    yellow: "#383009",
-    green: "#0f3523",
-    red: "#4a1a20",
-    blue: "#16305e",
-  },
+/** With no theme chosen, what is violet by default follows the accent. */
+const surfacesOf = (theme: Theme, accent: Accent, mode: Mode): Surfaces => {
+  const surfaces = theme[mode];
+  if (theme !== STANDARD_THEME || accent === accentOf(theme.accent))
+    return surfaces;
+  const tinted = (colour: string): string => inHueOf(colour, accent[mode]);
+  const [start, middle, end] = surfaces.wash;
+  return {
+    ...surfaces,
+    shape: tinted(surfaces.shape),
+    wash: [tinted(start), middle, end],
+    ...(mode === "light" && {
+      card: tinted(surfaces.card),
+      cardOutline: legibleOn([surfaces.paper], accent.light),
+    }),
+  };
+};
+
+export const paletteOf = (
+  theme: Theme,
+  accent: Accent,
+  mode: Mode,
+): Palette => {
+  const surfaces = surfacesOf(theme, accent, mode);
+  const { page, shape, card, paper, border } = surfaces;
+  const { text, muted, negative, highlights } = INKS[mode];
+  const grounds = [page, shape, card, paper, ...Object.values(highlights)];
+  return {
+    ...surfaces,
+    highlights,
+    text,
+    muted: legibleOn(grounds, muted),
+    // A pressed menu item has the border's colour behind it.
+    negative: legibleOn([...grounds, border], negative),
+    primary: legibleOn(grounds, accent[mode]),
+    onPrimary: page,
+  };
 };

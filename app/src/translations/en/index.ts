@@ -1,7 +1,8 @@
 import { general } from "./general";
 import { pro } from "./pro";
+import { settings } from "./settings";
 import { share } from "./share";
 import { sheets } from "./sheets";
 import { tape } from "./tape";
 
-export const en = { general, pro, share, sheets, tape } as const;
+export const en = { general, pro, settings, share, sheets, tape } as const;

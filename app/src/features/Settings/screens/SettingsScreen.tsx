@@ -1,11 +1,96 @@
 import type { FC } from "react";
+import { View } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { Icon, Text } from "react-native-paper";
 
+import { ActionButton } from "@/components/ActionButton";
 import { Header } from "@/components/Header";
+import { OutlinedCard } from "@/components/OutlinedCard";
 import { Screen } from "@/components/Screen";
+import { useLook } from "@/context/ThemeContext";
+import { useIsPro } from "@/state/pro";
+import { useSettings } from "@/state/settings";
 import { t } from "@/translations/t";
 
-export const SettingsScreen: FC = () => (
-  <Screen>
-    <Header title={t("sheets.settings")} />
-  </Screen>
-);
+import { AccentTopic } from "../components/AccentTopic";
+import { FormatTopic } from "../components/FormatTopic";
+import { KeysTopic } from "../components/KeysTopic";
+import { ProLink } from "../components/ProLink";
+import { Segments } from "../components/Segments";
+import { SkinTopic } from "../components/SkinTopic";
+import { ThemeTopic } from "../components/ThemeTopic";
+import { Topic } from "../components/Topic";
+import { sendFeedback } from "../services/feedback";
+import { useSettingsStyles } from "../styles/useSettingsStyles";
+
+/** Keeps the reason for a refusal, below its field, above the keyboard too. */
+const KEYBOARD_CLEARANCE = 72;
+
+export const SettingsScreen: FC = () => {
+  const styles = useSettingsStyles();
+  const { colors } = useLook();
+  const isPro = useIsPro();
+  const mode = useSettings((state) => state.mode);
+
+  const proHint = t(isPro ? "settings.pro.owned" : "settings.pro.free");
+
+  return (
+    <Screen>
+      <View style={styles.column}>
+        <Header title={t("settings.title")} />
+      </View>
+      <KeyboardAwareScrollView
+        bottomOffset={KEYBOARD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+      >
+        <View style={[styles.column, styles.topics]}>
+          <OutlinedCard>
+            <ProLink
+              label={`${t("pro.title")}. ${proHint}`}
+              testID="settings-pro"
+            >
+              <Icon
+                source={isPro ? "check-decagram" : "star-four-points"}
+                size={26}
+                color={colors.primary}
+              />
+              <View style={styles.fill}>
+                <Text variant="titleMedium">{t("pro.title")}</Text>
+                <Text variant="bodyMedium" style={styles.muted}>
+                  {proHint}
+                </Text>
+              </View>
+            </ProLink>
+          </OutlinedCard>
+          <Topic icon="theme-light-dark" title={t("settings.appearance")}>
+            <Segments
+              name="mode"
+              label={t("settings.appearance")}
+              hasCaption={false}
+              labels={t("settings.modes", { returnObjects: true })}
+              value={mode}
+              onChange={(chosen) => useSettings.change({ mode: chosen })}
+            />
+          </Topic>
+          <SkinTopic />
+          <ThemeTopic />
+          <AccentTopic />
+          <KeysTopic />
+          <FormatTopic />
+          <Topic icon="email-outline" title={t("settings.feedback.title")}>
+            <Text variant="bodyMedium" style={styles.muted}>
+              {t("settings.feedback.hint")}
+            </Text>
+            <ActionButton
+              mode="contained"
+              onPress={() => void sendFeedback()}
+              testID="send-feedback"
+            >
+              {t("settings.feedback.send")}
+            </ActionButton>
+          </Topic>
+        </View>
+      </KeyboardAwareScrollView>
+    </Screen>
+  );
+};

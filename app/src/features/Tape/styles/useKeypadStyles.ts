@@ -7,7 +7,9 @@ const KEY_ROWS = 5;
 
 export const useKeypadStyles = createStyleHook(
   ({ keypad }, { height, isLandscape, scaled }) => {
-    const gap = scaled(isLandscape ? 6 : 8);
+    const usualGap = scaled(isLandscape ? 6 : 8);
+    // On its side a phone has no room to spare between keys of 44 px.
+    const gap = usualGap * Math.min(keypad.spacing, isLandscape ? 1 : Infinity);
     const keyHeight = Math.min(Math.max(Math.round(height * 0.068), 50), 76);
     const face = (role: KeyRole) => ({
       backgroundColor: keypad.keys[role].background,
@@ -17,7 +19,7 @@ export const useKeypadStyles = createStyleHook(
       backgroundColor: keypad.keys[role].pressed,
     });
     const label = (role: KeyRole) => ({
-      fontFamily: role === "digit" ? FONTS.regular : FONTS.semibold,
+      fontFamily: role === "digit" ? FONTS[keypad.digitWeight] : FONTS.semibold,
       fontSize: scaled(isLandscape ? 23 : 26),
       color: keypad.keys[role].text,
     });
@@ -27,7 +29,10 @@ export const useKeypadStyles = createStyleHook(
         gap,
         ...(isLandscape
           ? { flex: 1, maxHeight: 520 }
-          : { height: KEY_ROWS * keyHeight + (KEY_ROWS - 1) * gap }),
+          : {
+              height:
+                KEY_ROWS * keyHeight + (KEY_ROWS - 1) * Math.max(gap, usualGap),
+            }),
       },
       mainKeys: { flex: 4, gap },
       landscapeKeys: { flex: 3, gap },

@@ -1,0 +1,125 @@
+import { type FC, useState } from "react";
+import { View } from "react-native";
+import { Text, TextInput } from "react-native-paper";
+
+import { ActionButton } from "@/components/ActionButton";
+import { Dialog } from "@/components/Dialog";
+import { isPickedAccent } from "@/context/look/accents";
+import { useSettings } from "@/state/settings";
+import { t } from "@/translations/t";
+
+import { useLookChoice } from "../hooks/useLookChoice";
+import { useSettingsStyles } from "../styles/useSettingsStyles";
+import { SkinPreview } from "./Previews";
+
+type PickerLibrary = typeof import("reanimated-color-picker");
+
+type PickerProps = {
+  initialColour: string;
+  /** Undefined while the typed text is no colour. */
+  onChange: (colour: string | undefined) => void;
+};
+
+/** Keeps its own state, as a portal would hand typed text back late. */
+const Picker: FC<PickerProps> = ({ initialColour, onChange }) => {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- an import would set up its many worklets at start-up
+  const library = require("reanimated-color-picker") as PickerLibrary;
+  const { default: ColorPicker, Panel1, HueSlider } = library;
+  const styles = useSettingsStyles();
+  const { choice } = useLookChoice();
+  const [colour, setColour] = useState(initialColour);
+  const [text, setText] = useState(initialColour);
+  const [isValid, setIsValid] = useState(true);
+
+  const handleText = (typed: string): void => {
+    const hex = `#${typed.trim().replace(/^#/, "").toLowerCase()}`;
+    const isColour = isPickedAccent(hex);
+    setText(typed);
+    setIsValid(isColour);
+    if (isColour) setColour(hex);
+    onChange(isColour ? hex : undefined);
+  };
+
+  return (
+    <>
+      <ColorPicker
+        value={colour}
+        boundedThumb
+        thumbSize={28}
+        sliderThickness={44}
+        onCompleteJS={({ hex }) => handleText(hex)}
+        style={styles.picker}
+      >
+        <Panel1
+          accessibilityLabel={t("settings.picker.shade")}
+          style={styles.pickerPanel}
+        />
+        <HueSlider
+          accessibilityLabel={t("settings.picker.hue")}
+          style={styles.pickerSlider}
+        />
+      </ColorPicker>
+      <View style={styles.row}>
+        <TextInput
+          mode="outlined"
+          label={t("settings.picker.hex")}
+          aria-label={t("settings.picker.hex")}
+          value={text}
+          error={!isValid}
+          autoCapitalize="none"
+          autoCorrect={false}
+          onChangeText={handleText}
+          style={styles.input}
+          testID="accent-hex"
+        />
+        <View aria-hidden style={[styles.preview, styles.pickerPreview]}>
+          <SkinPreview {...choice} accent={colour} />
+        </View>
+      </View>
+      <Text
+        aria-live="polite"
+        variant="bodySmall"
+        style={isValid ? styles.muted : styles.refusal}
+      >
+        {t(isValid ? "settings.picker.hint" : "settings.picker.badHex")}
+      </Text>
+    </>
+  );
+};
+
+type AccentDialogProps = { initialColour: string; onDismiss: () => void };
+
+export const AccentDialog: FC<AccentDialogProps> = ({
+  initialColour,
+  onDismiss,
+}) => {
+  const [accent, setAccent] = useState<string | undefined>(initialColour);
+
+  const handleSave = (): void => {
+    useSettings.change({ accent });
+    onDismiss();
+  };
+
+  return (
+    <Dialog
+      title={t("settings.picker.title")}
+      onDismiss={onDismiss}
+      isDismissedByScrim={accent === initialColour}
+      actions={
+        <>
+          <ActionButton onPress={onDismiss}>{t("general.cancel")}</ActionButton>
+          <ActionButton
+            mode="contained"
+            disabled={!accent}
+            onPress={handleSave}
+            testID="accent-save"
+          >
+            {t("general.save")}
+          </ActionButton>
+        </>
+      }
+    >
+      <Picker initialColour={initialColour} onChange={setAccent} />
+    </Dialog>
+  );
+};

@@ -1,0 +1,74 @@
+import { type FC, useState } from "react";
+import { View } from "react-native";
+import { Icon } from "react-native-paper";
+
+import { accentOf, ACCENTS, isPickedAccent } from "@/context/look/accents";
+import { useSettings } from "@/state/settings";
+import { t } from "@/translations/t";
+
+import { useLookChoice } from "../hooks/useLookChoice";
+import { useSettingsStyles } from "../styles/useSettingsStyles";
+import { AccentDialog } from "./AccentDialog";
+import { AccentPreview } from "./Previews";
+import { Tile } from "./Tile";
+import { Topic } from "./Topic";
+
+export const AccentTopic: FC = () => {
+  const styles = useSettingsStyles();
+  const { choice, isLocked } = useLookChoice();
+  const [isPicking, setIsPicking] = useState(false);
+
+  const isPicked = isPickedAccent(choice.accent);
+  const colour = accentOf(choice.accent).light;
+
+  return (
+    <Topic icon="water-outline" title={t("settings.accent")}>
+      <View
+        role="radiogroup"
+        aria-label={t("settings.accent")}
+        style={styles.tiles}
+      >
+        {ACCENTS.map(({ id }) => (
+          <Tile
+            key={id}
+            label={t(`settings.accents.${id}`)}
+            isSelected={id === choice.accent}
+            isLocked={isLocked("accent", id)}
+            onSelect={() => useSettings.change({ accent: id })}
+            style={styles.accentTile}
+            testID={`accent-${id}`}
+          >
+            <AccentPreview
+              skinId="paper"
+              themeId={choice.themeId}
+              accent={id}
+            />
+          </Tile>
+        ))}
+        <Tile
+          label={t("settings.accents.custom")}
+          isSelected={isPicked}
+          canReselect
+          isLocked={isLocked("accent", colour)}
+          onSelect={() => setIsPicking(true)}
+          style={styles.accentTile}
+          testID="accent-custom"
+        >
+          {isPicked ? (
+            <AccentPreview {...choice} />
+          ) : (
+            <View style={styles.pickerSwatch}>
+              <Icon source="eyedropper" size={20} />
+            </View>
+          )}
+        </Tile>
+      </View>
+      {isPicking && (
+        <AccentDialog
+          initialColour={colour}
+          onDismiss={() => setIsPicking(false)}
+        />
+      )}
+    </Topic>
+  );
+};

@@ -1,0 +1,139 @@
+import { formatResult } from "@paper-tape/common/format/formatNumber";
+import {
+  type NumberFormat,
+  numberFormatSchema,
+} from "@paper-tape/common/format/numberFormat";
+import { type FC, useState } from "react";
+import { View } from "react-native";
+import { Text, TextInput } from "react-native-paper";
+
+import { ActionButton } from "@/components/ActionButton";
+import { IconAction } from "@/components/IconAction";
+import { ProBadge } from "@/components/ProBadge";
+import { useIsPro, useNumberFormat } from "@/state/pro";
+import { useSettings } from "@/state/settings";
+import { t } from "@/translations/t";
+
+import { useSettingsStyles } from "../styles/useSettingsStyles";
+import { ProLink } from "./ProLink";
+import { Segments } from "./Segments";
+import { SeparatorFields } from "./SeparatorFields";
+import { Topic } from "./Topic";
+
+const SAMPLE = "1234567.5";
+/** Enough for any currency, and short enough to leave room for the figures. */
+const SYMBOL_LENGTH = 8;
+
+export const FormatTopic: FC = () => {
+  const styles = useSettingsStyles();
+  const isPro = useIsPro();
+  const format = useNumberFormat();
+  const isCustom = useSettings((state) => state.format !== undefined);
+  const [resets, setResets] = useState(0);
+
+  const handleChange = (change: Partial<NumberFormat>): void =>
+    useSettings.change({ format: { ...format, ...change } });
+
+  const handleReset = (): void => {
+    useSettings.change({ format: undefined });
+    setResets(resets + 1);
+  };
+
+  const renderStep = (icon: string, label: string, decimals: number) => (
+    <IconAction
+      icon={icon}
+      label={label}
+      isDisabled={
+        !numberFormatSchema.safeParse({ ...format, decimals }).success
+      }
+      onPress={() => handleChange({ decimals })}
+      testID={`decimals-${icon}`}
+    />
+  );
+
+  return (
+    <Topic icon="numeric" title={t("settings.format.title")}>
+      <View style={styles.sample}>
+        <Text variant="bodySmall" style={styles.muted}>
+          {t("settings.format.sample")}
+        </Text>
+        <Text
+          aria-live="polite"
+          style={styles.sampleFigure}
+          testID="format-sample"
+        >
+          {formatResult(SAMPLE, format)}
+        </Text>
+      </View>
+      <Segments
+        name="grouping"
+        label={t("settings.format.grouping")}
+        labels={t("settings.format.groupings", { returnObjects: true })}
+        value={format.grouping}
+        lockedValue={isPro ? undefined : "lakh"}
+        onChange={(grouping) => handleChange({ grouping })}
+      />
+      {isPro ? (
+        <>
+          <SeparatorFields
+            key={resets}
+            format={format}
+            onChange={handleChange}
+          />
+          <TextInput
+            mode="outlined"
+            label={t("settings.format.symbol")}
+            aria-label={t("settings.format.symbol")}
+            value={format.symbol}
+            maxLength={SYMBOL_LENGTH}
+            autoCapitalize="none"
+            autoCorrect={false}
+            onChangeText={(symbol) => handleChange({ symbol })}
+            style={styles.wideInput}
+            testID="format-symbol"
+          />
+          <Segments
+            name="symbol"
+            label={t("settings.format.symbolPos")}
+            labels={t("settings.format.positions", { returnObjects: true })}
+            value={format.symbolPos}
+            onChange={(symbolPos) => handleChange({ symbolPos })}
+          />
+          <View style={styles.row}>
+            <Text variant="bodyLarge" style={styles.fill}>
+              {t("settings.format.decimals")}
+            </Text>
+            {renderStep(
+              "minus",
+              t("settings.format.fewerDecimals"),
+              format.decimals - 1,
+            )}
+            <Text variant="titleMedium" testID="decimals">
+              {format.decimals}
+            </Text>
+            {renderStep(
+              "plus",
+              t("settings.format.moreDecimals"),
+              format.decimals + 1,
+            )}
+          </View>
+          {isCustom && (
+            <ActionButton onPress={handleReset} testID="format-reset">
+              {t("settings.format.reset")}
+            </ActionButton>
+          )}
+        </>
+      ) : (
+        <ProLink
+          label={t("general.needsPro", { label: t("settings.format.locked") })}
+          testID="format-locked"
+        >
+          <Text variant="bodyLarge" style={styles.fill}>
+            {t("settings.format.locked")}
+          </Text>
+          <ProBadge />
+        </ProLink>
+      )}
+    </Topic>
+  );
+};

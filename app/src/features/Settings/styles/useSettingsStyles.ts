@@ -1,0 +1,121 @@
+import { createStyleHook } from "@/context/createStyleHook";
+import { FONTS } from "@/context/fonts";
+
+const WIDE_WINDOW = 600;
+
+export const useSettingsStyles = createStyleHook(
+  ({ colors }, { width, height, insets, scaled }) => {
+    const isWide = width >= WIDE_WINDOW;
+    const share = (columns: number) =>
+      ({ width: `${Math.floor(1e4 / columns) / 100}%` }) as const;
+    return {
+      column: { width: "100%", maxWidth: 760, alignSelf: "center" },
+      topics: {
+        gap: 12,
+        paddingHorizontal: 12,
+        paddingTop: 4,
+        paddingBottom: insets.bottom + 20,
+      },
+      topic: { gap: 10 },
+      titleRow: { flexDirection: "row", alignItems: "center", gap: 10 },
+      row: {
+        minHeight: 44,
+        flexDirection: "row",
+        alignItems: "center",
+        gap: 10,
+      },
+      field: { gap: 6 },
+      fill: { flex: 1 },
+      muted: { color: colors.muted },
+      refusal: { color: colors.negative },
+      pressed: { transform: [{ scale: 0.95 }] },
+      segments: {
+        flexDirection: "row",
+        flexWrap: "wrap",
+        padding: 2,
+        borderRadius: 12,
+        borderWidth: 1,
+        borderColor: colors.border,
+        backgroundColor: colors.paper,
+      },
+      segment: {
+        flexGrow: 1,
+        flexBasis: 0,
+        minHeight: 44,
+        flexDirection: "row",
+        flexWrap: "wrap",
+        alignContent: "center",
+        alignItems: "center",
+        justifyContent: "center",
+        columnGap: 8,
+        borderRadius: 9,
+      },
+      chosenSegment: { backgroundColor: colors.primary },
+      chosenSegmentLabel: { color: colors.onPrimary },
+      tiles: {
+        flexDirection: "row",
+        flexWrap: "wrap",
+        rowGap: 8,
+        marginHorizontal: -5,
+      },
+      tile: { paddingHorizontal: 1, gap: 2 },
+      skinTile: share(isWide ? 5 : 3),
+      themeTile: share(isWide ? 8 : 4),
+      accentTile: share(isWide ? 10 : 5),
+      frame: {
+        padding: 2,
+        borderRadius: 13,
+        borderWidth: 2,
+        borderColor: "transparent",
+      },
+      chosenFrame: { borderColor: colors.primary },
+      preview: {
+        overflow: "hidden",
+        borderRadius: 9,
+        borderWidth: 1,
+        borderColor: colors.border,
+      },
+      tileCaption: {
+        minHeight: 20,
+        flexDirection: "row",
+        flexWrap: "wrap",
+        alignItems: "center",
+        justifyContent: "center",
+        columnGap: 6,
+      },
+      chosenTileLabel: { fontFamily: FONTS.semibold, color: colors.text },
+      pickerSwatch: {
+        height: 36,
+        alignItems: "center",
+        justifyContent: "center",
+        backgroundColor: colors.paper,
+      },
+      picker: { gap: 12 },
+      pickerPanel: { height: Math.min(height * 0.22, 200), borderRadius: 12 },
+      pickerSlider: { borderRadius: 12 },
+      pickerPreview: { width: 96 },
+      inputs: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+      input: {
+        flexGrow: 1,
+        flexBasis: 140,
+        minWidth: 0,
+        backgroundColor: colors.card,
+      },
+      separator: { fontFamily: FONTS.bold, fontSize: 24 },
+      wideInput: { backgroundColor: colors.card },
+      sample: {
+        paddingHorizontal: 14,
+        paddingVertical: 8,
+        borderRadius: 12,
+        backgroundColor: colors.paper,
+      },
+      sampleFigure: {
+        textAlign: "right",
+        fontFamily: FONTS.bold,
+        fontSize: scaled(24),
+        fontVariant: ["tabular-nums"],
+        color: colors.text,
+      },
+    };
+  },
+);

@@ -78,3 +78,10 @@ export const paletteOf = (
     onPrimary: page,
   };
 };
+
+/** The default light colours, for what is shared whatever the user's look. */
+export const LIGHT = paletteOf(
+  STANDARD_THEME,
+  accentOf(STANDARD_THEME.accent),
+  "light",
+);

@@ -17,6 +17,9 @@ import { useSettings } from "@/state/settings";
 
 import { paperThemeOf } from "./libraryThemes";
 import { type Look, resolveLook } from "./look/look";
+import { paperIcon } from "./paperIcon";
+
+const PAPER_SETTINGS = { icon: paperIcon };
 
 const ThemeContext = createContext(
   resolveLook(useSettings.getInitialState(), false, false),
@@ -57,7 +60,7 @@ export const ThemeProvider: FC<ThemeProviderProps> = ({
   return (
     <ThemeContext value={look}>
       <StatusBar style={isDark ? "light" : "dark"} />
-      <PaperProvider theme={paperTheme}>
+      <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
         <Portal.Host>{children}</Portal.Host>
         {topLayer}
       </PaperProvider>

@@ -36,9 +36,9 @@ export const usePurchase = (): PurchaseFlow => {
 
   // A store that was out of reach may be back after the next request.
   useEffect(() => {
-    if (price || running) return;
+    if (isPro || price || running) return;
     billing.getPrice().then(setPrice, () => setPrice(null));
-  }, [price, running]);
+  }, [isPro, price, running]);
 
   // The entitlement can change after a request, so it has the last word.
   const statusNow = (): PurchaseFlow["status"] => {

@@ -42,7 +42,7 @@ export const requestPro = async (request: Request): Promise<RequestStatus> => {
     record(outcome);
     return outcome.status;
   } catch {
-    return "failed";
+    return request === "buy" ? "failed" : "unavailable";
   }
 };
 

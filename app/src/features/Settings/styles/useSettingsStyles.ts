@@ -75,14 +75,7 @@ export const useSettingsStyles = createStyleHook(
         borderWidth: 1,
         borderColor: colors.border,
       },
-      tileCaption: {
-        minHeight: 20,
-        flexDirection: "row",
-        flexWrap: "wrap",
-        alignItems: "center",
-        justifyContent: "center",
-        columnGap: 6,
-      },
+      tileCaption: { alignItems: "center", gap: 2 },
       chosenTileLabel: { fontFamily: FONTS.semibold, color: colors.text },
       pickerSwatch: {
         height: 36,
@@ -91,7 +84,10 @@ export const useSettingsStyles = createStyleHook(
         backgroundColor: colors.paper,
       },
       picker: { gap: 12 },
-      pickerPanel: { height: Math.min(height * 0.22, 200), borderRadius: 12 },
+      pickerPanel: {
+        height: Math.min(Math.max(height * 0.5 - 130, 56), 200),
+        borderRadius: 12,
+      },
       pickerSlider: { borderRadius: 12 },
       pickerPreview: { width: 96 },
       inputs: { flexDirection: "row", flexWrap: "wrap", gap: 8 },

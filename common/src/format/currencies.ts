@@ -13,13 +13,20 @@ ZWG`;
  * Letters that receipts print in place of a sign. `K`, `M`, `L`, `CR` and `DR`
  * are left out: they scale an amount or turn its sign.
  */
-const ABBREVIATIONS = `RM Rs Re Rp R kr zł Kč Ft lei Fr SFr TL Ksh USh TSh Tk RMB
-NIS Dh Dhs din kn KM Bs Gs S/ CFA FCFA euro euros лв руб р грн дин ден 円 元 원 đ
-रु ر.س د.إ ج.م د.ك ر.ق ر.ع د.ب د.أ د.م`;
+const ABBREVIATIONS = `RM rm Rs rs RS Re Rp R kr Kr zł Kč Ft lei Fr fr SFr TL Ksh KSh
+USh TSh Tk RMB NIS Dh Dhs din kn KM Bs Gs S/ CFA FCFA usd eur Eur gbp inr chf cad
+aud euro Euro euros лв руб р грн дин ден 円 元 원 đ रु ر.س د.إ ج.م د.ك ر.ق ر.ع د.ب
+د.أ د.م`;
 
-const NAMES = new Set(`${CODES} ${ABBREVIATIONS}`.toLowerCase().split(/\s+/));
+/** What tells one dollar, pound or yen from another: `US$`, `£GB`. */
+const COUNTRIES = "US CA C AU A NZ HK S SG NT R MX GB UK E CN JP";
+
+// Case matters: "Top 10" and "5 km" are not amounts.
+const NAMES = new Set(`${CODES} ${ABBREVIATIONS}`.split(/\s+/));
+const SIGN_QUALIFIERS = new Set(["", ...`${CODES} ${COUNTRIES}`.split(/\s+/)]);
 
 /** `€`, `US$`, `EUR`, `Rs.` and the like. */
 export const isCurrency = (text: string): boolean =>
-  /^([A-Z]{0,3}\p{Sc}|\$\s?[A-Z]{2,3})$/u.test(text) ||
-  NAMES.has(text.toLowerCase().replace(/\.$/, ""));
+  /\p{Sc}/u.test(text)
+    ? SIGN_QUALIFIERS.has(text.replace(/\p{Sc}/u, "").trim())
+    : NAMES.has(text.replace(/\.$/, ""));

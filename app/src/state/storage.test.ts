@@ -1,0 +1,173 @@
+import { saveTape } from "@paper-tape/common/tape/saved";
+import { keysOfToken, resultRows } from "@paper-tape/common/testing/steps";
+
+import { disk } from "@/testing/fakeStorage";
+import { restart } from "@/testing/restart";
+
+import firstFormat from "./fixtures/format-1.json";
+
+const SHEET = "paper-tape/sheet/";
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  disk.records.clear();
+  disk.intercept = undefined;
+});
+
+const type = (app, sheet, keys) => {
+  for (const key of keys.split(" ").flatMap(keysOfToken)) {
+    app.dispatchToSheet(sheet, { type: "key", key });
+  }
+};
+
+const withSheet = async (keys, id = "a") => {
+  const app = await restart();
+  const sheet = app.createSheet({ id, name: id });
+  type(app, sheet, keys);
+  await app.flushWrites();
+  return { app, sheet };
+};
+
+const listed = (app) =>
+  Object.values(app.useCards.getState().cards)
+    .map((card) => `${card.name ?? card.kind} ${card.total ?? ""}`.trim())
+    .sort();
+
+test("keys are on disk within 300 ms, in one write, and a restart goes on from them", async () => {
+  const { app, sheet } = await withSheet("12.50 +");
+  const written = [];
+  disk.intercept = (call, name, [key]) => {
+    if (name === "setItem" && key.startsWith(SHEET)) written.push(key);
+    return call();
+  };
+  type(app, sheet, "3 × 1.");
+  await jest.advanceTimersByTimeAsync(299);
+  expect(written).toHaveLength(1);
+
+  const next = await restart();
+  const reopened = await next.loadSheet("a");
+  type(next, reopened, "5 =");
+  expect(resultRows(reopened.getState().state).at(-1)).toEqual(["=", "23.25"]);
+});
+
+test("a failed write is reported, kept in memory and retried", async () => {
+  const { app, sheet } = await withSheet("1 +");
+  disk.intercept = () => Promise.reject(new Error("full"));
+  type(app, sheet, "2 =");
+  await jest.advanceTimersByTimeAsync(300);
+  expect(app.useWriteStatus.getState().hasFailed).toBe(true);
+  expect(listed(app)).toEqual(["a 3"]);
+
+  disk.intercept = undefined;
+  await jest.advanceTimersByTimeAsync(2500);
+  expect(app.useWriteStatus.getState().hasFailed).toBe(false);
+  expect(listed(await restart())).toEqual(["a 3"]);
+});
+
+test.each([
+  ["cut short", (record) => record.slice(0, -9)],
+  ["from a newer format", (record) => record.replace(":1,", ":2,")],
+  ["holding a broken line", (record) => record.replace('"start"', '"begin!"')],
+])(
+  "a sheet %s is unreadable and untouched, and the others work",
+  async (_, damage) => {
+    await withSheet("1 =", "a");
+    await withSheet("2 =", "b");
+    const damaged = damage(disk.records.get(`${SHEET}a`));
+    disk.records.set(`${SHEET}a`, damaged);
+
+    const app = await restart();
+    await app.checkCard("a");
+    expect(listed(app)).toEqual(["b 2", "unreadable"]);
+    expect(await app.loadSheet("a")).toBeUndefined();
+    type(app, await app.loadSheet("b"), "+ 1 =");
+    await app.flushWrites();
+    await app.loadState();
+    expect(listed(app)).toEqual(["b 3", "unreadable"]);
+    expect(disk.records.get(`${SHEET}a`)).toBe(damaged);
+  },
+);
+
+test("unreadable settings stay as they are, and new ones are still kept", async () => {
+  disk.records.set("paper-tape/settings", '{"formatVersion":2}');
+  const app = await restart();
+  app.useSettings.change({ sound: true });
+  await app.flushWrites();
+  expect((await restart()).useSettings.getState().sound).toBe(true);
+  expect(disk.records.get("paper-tape/settings")).toBe('{"formatVersion":2}');
+});
+
+test("a lost index is rebuilt from the sheets", async () => {
+  await withSheet("4 + 6 =");
+  disk.records.delete("paper-tape/card/a");
+  expect(listed(await restart())).toEqual(["a 10"]);
+});
+
+describe("two tabs", () => {
+  test("that change one sheet keep both versions", async () => {
+    const { app, sheet } = await withSheet("10 +");
+    const other = await restart();
+    const otherSheet = await other.loadSheet("a");
+    type(app, sheet, "1");
+    await app.flushWrites();
+    type(other, otherSheet, "2");
+    await other.flushWrites();
+    type(other, otherSheet, "0");
+    await other.flushWrites();
+    expect(other.useNotice.getState().notice.text).toContain("“a copy”");
+    expect(listed(await restart())).toEqual(["a 11", "a copy 30"]);
+  });
+
+  test("used in turn share one sheet", async () => {
+    const { app, sheet } = await withSheet("10 +");
+    const other = await restart();
+    type(other, await other.loadSheet("a"), "1 +");
+    await other.flushWrites();
+    await app.loadState();
+    type(app, sheet, "2");
+    await app.flushWrites();
+    expect(listed(await restart())).toEqual(["a 13"]);
+  });
+
+  test("keep each other's settings", async () => {
+    const [one, two] = [await restart(), await restart()];
+    one.useSettings.change({ sound: true });
+    two.useSettings.change({ angle: "rad" });
+    await one.flushWrites();
+    await two.flushWrites();
+    expect((await restart()).useSettings.getState()).toMatchObject({
+      sound: true,
+      angle: "rad",
+    });
+  });
+});
+
+test("what the first format stored opens whole", async () => {
+  for (const [key, text] of Object.entries(firstFormat))
+    disk.records.set(key, text);
+  const app = await restart();
+  const stored = JSON.parse(firstFormat[`${SHEET}march`]);
+  const { state, id, ...fields } = (await app.loadSheet("march")).getState();
+  const { formatVersion, ...settings } = JSON.parse(
+    firstFormat["paper-tape/settings"],
+  );
+
+  expect({
+    ...fields,
+    formatVersion,
+    revision: 3,
+    tape: saveTape(state),
+  }).toEqual(stored);
+  expect(resultRows(state).map(([, result]) => result)).toEqual([
+    "12.5",
+    "15.7",
+    "18.683",
+    "18.683",
+    "18.683",
+    "74.732",
+    "77.232",
+  ]);
+  expect(listed(app)).toEqual(["März 🧾 77.232"]);
+  expect(app.useSettings.getState()).toEqual(settings);
+  expect(app.useMemory.getState().value).toBe("-4.25");
+});

@@ -1,0 +1,77 @@
+import fc from "fast-check";
+
+import { DEFAULT_FORMAT } from "../format/formatNumber";
+import { readoutOf, screenRows } from "../share/screen";
+import { anyActions, statesAfter } from "../testing/actions";
+import { linesAfter, resultRows } from "../testing/steps";
+import { hasOpenGroup } from "./groups";
+import { resultAt } from "./results";
+import { restoreTape, savedTapeSchema, saveTape } from "./saved";
+import { linesSchema } from "./schema";
+import { canRedo, canUndo, redo, rowCountOf, startState, undo } from "./state";
+import { linesOf, tapeOf } from "./tape";
+
+const START = linesAfter("10 + 5 % = × 3 − 2 = 7 ÷ 3 +");
+
+const check = (verify) =>
+  fc.assert(
+    fc.property(anyActions, (actions) => {
+      const start = startState(START);
+      verify([start, ...statesAfter(actions, start)], actions);
+    }),
+    { seed: 1, numRuns: 250 },
+  );
+
+const throughStorage = (state) =>
+  restoreTape(
+    savedTapeSchema.parse(JSON.parse(JSON.stringify(saveTape(state)))),
+  );
+
+test("every remembered result equals a fresh line-by-line recompute", () =>
+  check((states) => {
+    for (const { tape } of states) {
+      const fresh = resultRows({ tape: tapeOf(linesOf(tape)) }).map(
+        ([, result]) => result,
+      );
+      expect(fresh.map((_, index) => resultAt(tape, index)).join()).toBe(
+        fresh.join(),
+      );
+    }
+  }));
+
+test("groups stay well formed, and an open one has an operator pending", () =>
+  check((states) => {
+    for (const { tape, finished, pending } of states) {
+      expect(linesSchema.safeParse(linesOf(tape)).error).toBeUndefined();
+      expect(pending !== null).toBe(hasOpenGroup(finished));
+    }
+  }));
+
+test("undoing everything restores the start, and redoing it the end", () =>
+  check((states) => {
+    const end = states.at(-1);
+    let state = end;
+    let steps = 0;
+    for (; canUndo(state); steps += 1) state = undo(state);
+    expect(linesOf(state.tape)).toEqual(START);
+    for (; steps > 0; steps -= 1) {
+      expect(canRedo(state)).toBe(true);
+      state = redo(state);
+    }
+    expect(saveTape(state)).toEqual(saveTape(end));
+  }));
+
+test("a saved tape loads equal, mid-entry and mid-edit too", () =>
+  check((states) => {
+    const end = states.at(-1);
+    const loaded = throughStorage(end);
+    const shown = (state) => [
+      readoutOf(state, DEFAULT_FORMAT),
+      screenRows(state, DEFAULT_FORMAT, 0, rowCountOf(state)),
+    ];
+    expect(saveTape(loaded)).toEqual(saveTape(end));
+    expect(shown(loaded)).toEqual(shown(end));
+    for (const state of states) {
+      expect(savedTapeSchema.safeParse(saveTape(state)).error).toBeUndefined();
+    }
+  }));

@@ -1,0 +1,65 @@
+import fc from "fast-check";
+
+import { DIGIT_KEYS, KEYS, START_REGISTERS } from "../tape/keys";
+import { reduce } from "../tape/reducer";
+import { ROW_VERBS } from "../tape/rowActions";
+import { rowCountOf, startState } from "../tape/state";
+
+const keyFrom = (keys) =>
+  fc.constantFrom(...keys).map((key) => ({ type: "key", key }));
+const index = fc.nat(1000);
+
+/** Anything a user can do to a tape, weighted as people type. */
+export const anyAction = fc.oneof(
+  { weight: 8, arbitrary: keyFrom(DIGIT_KEYS) },
+  {
+    weight: 6,
+    arbitrary: keyFrom(["plus", "minus", "times", "divide", "equals"]),
+  },
+  { weight: 4, arbitrary: keyFrom(KEYS.filter((key) => key.length > 1)) },
+  {
+    weight: 4,
+    arbitrary: fc.record({ type: fc.constantFrom(...ROW_VERBS), index }),
+  },
+  fc.record({ type: fc.constantFrom("sum", "finish", "undo", "redo") }),
+  fc.oneof(
+    fc.record({
+      type: fc.constant("comment"),
+      index,
+      comment: fc.string({ unit: "binary" }),
+    }),
+    fc.record({
+      type: fc.constant("highlight"),
+      index,
+      highlight: fc.constantFrom("red", undefined),
+    }),
+    fc.record({
+      type: fc.constant("paste"),
+      amounts: fc.array(
+        fc.constantFrom("1.50", "-20", "0.001", "999999999999999"),
+        { maxLength: 5 },
+      ),
+    }),
+  ),
+);
+
+export const anyActions = fc.array(anyAction, { maxLength: 90, size: "max" });
+
+/** Points a row action at a row that exists. */
+export const aimed = (action, state) =>
+  "index" in action
+    ? { ...action, index: action.index % Math.max(1, rowCountOf(state)) }
+    : action;
+
+/** The state after each action. */
+export const statesAfter = (actions, start = startState()) => {
+  let outcome = { state: start, registers: START_REGISTERS };
+  return actions.map((action) => {
+    outcome = reduce(
+      outcome.state,
+      aimed(action, outcome.state),
+      outcome.registers,
+    );
+    return outcome.state;
+  });
+};

@@ -85,7 +85,8 @@ test("a carried total stays until Update is chosen", async ({ page }) => {
   await row(page, 4).click();
   await expect(page.getByTestId("display")).toHaveText("22");
   await type(page, "C");
-  await page.getByRole("button", { name: "Line 3 is now 109.50" }).click();
+  await expect(row(page, 4)).toContainText("Line 3 is now 109.50");
+  await page.getByRole("button", { name: "Update" }).click();
   await expectResults(page, "100.00 109.50 109.50 109.50");
 });
 

@@ -47,6 +47,7 @@ export const Overlay: FC<OverlayProps> = ({
         >
           <Pressable
             role="button"
+            tabIndex={-1}
             aria-label={t("general.close")}
             disabled={!isDismissedByScrim}
             onPress={onDismiss}

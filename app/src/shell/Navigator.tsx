@@ -39,8 +39,10 @@ export const Navigator: FC<NavigatorProps> = ({ resumed }) => {
     [resumed, look],
   );
 
+  // `inert` keeps a browser's Tab key out of what a dialog covers.
+  const covered = { "aria-hidden": isCovered, inert: isCovered };
   return (
-    <View aria-hidden={isCovered} style={StyleSheet.absoluteFill}>
+    <View {...covered} style={StyleSheet.absoluteFill}>
       {navigation}
     </View>
   );

@@ -2,7 +2,21 @@ import type { ScreenRow } from "@paper-tape/common/share/screen";
 import type { FC } from "react";
 import { Text, View } from "react-native";
 
+import { t } from "@/translations/t";
+
 import { useRowStyles } from "../styles/useRowStyles";
+
+/** For a carried line whose source has changed. */
+export const sourceHintOf = ({
+  sourceNumber,
+  sourceResult,
+}: ScreenRow): string =>
+  sourceNumber > 0
+    ? t("tape.sourceChanged", {
+        number: String(sourceNumber),
+        result: sourceResult,
+      })
+    : "";
 
 type RowFaceProps = { row: ScreenRow };
 
@@ -38,6 +52,11 @@ export const RowFace: FC<RowFaceProps> = ({ row }) => {
         <Text style={[styles.note, styles.alarming]}>{row.reason}</Text>
       )}
       {row.comment !== "" && <Text style={styles.note}>{row.comment}</Text>}
+      {row.sourceNumber > 0 && (
+        <Text style={[styles.note, styles.sourceHint]}>
+          {sourceHintOf(row)}
+        </Text>
+      )}
       {row.isEditing && <View style={styles.editMark} />}
     </>
   );

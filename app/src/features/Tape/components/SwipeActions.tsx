@@ -29,7 +29,7 @@ export const SwipeActions: FC<SwipeActionsProps> = ({ onCommand }) => {
       style={({ pressed }) => [
         styles.swipeAction,
         command === "delete" && styles.swipeDelete,
-        pressed && styles.swipePressed,
+        pressed && styles.dimmed,
       ]}
       testID={`swipe-${command}`}
     >

@@ -6,8 +6,8 @@ import { Text, View } from "react-native";
 
 import { t } from "@/translations/t";
 
-import { useFollowDraft } from "../hooks/useFollowDraft";
 import { useTape, useTapeValue } from "../hooks/useTape";
+import { useTapeScrolling } from "../hooks/useTapeScrolling";
 import { useCalculatorStyles } from "../styles/useCalculatorStyles";
 import { ROW_HEIGHT } from "../styles/useRowStyles";
 import { TapeRow } from "./TapeRow";
@@ -20,17 +20,27 @@ export const TapeList = memo(function TapeList({ onMenu }: TapeListProps) {
   const { format, isReadOnly } = useTape();
   const count = useTapeValue(rowCountOf);
   const list = useRef<LegendListRef>(null);
+  const { firstListed, resumedIndex, handleScroll } = useTapeScrolling(
+    list,
+    count,
+  );
 
   const indexes = useMemo(
-    () => Array.from({ length: count }, (_, index) => index),
-    [count],
+    () =>
+      Array.from(
+        { length: count - firstListed },
+        (_, nth) => firstListed + nth,
+      ),
+    [count, firstListed],
   );
+  const fold = useMemo(() => {
+    const blank = { height: firstListed * ROW_HEIGHT };
+    return <View style={blank} />;
+  }, [firstListed]);
   const renderRow = useCallback(
     ({ item }: { item: number }) => <TapeRow index={item} onMenu={onMenu} />,
     [onMenu],
   );
-
-  useFollowDraft(list);
 
   return (
     <View style={styles.paper}>
@@ -40,12 +50,21 @@ export const TapeList = memo(function TapeList({ onMenu }: TapeListProps) {
         keyExtractor={String}
         renderItem={renderRow}
         estimatedItemSize={ROW_HEIGHT}
-        recycleItems={false}
-        initialScrollAtEnd={!isReadOnly}
+        recycleItems
+        ListHeaderComponent={fold}
+        estimatedHeaderSize={firstListed * ROW_HEIGHT}
+        onScroll={handleScroll}
+        maintainVisibleContentPosition
+        initialScrollIndex={resumedIndex}
+        initialScrollAtEnd={
+          !isReadOnly && resumedIndex === undefined && count > 0
+        }
         alignItemsAtEnd={!isReadOnly}
         maintainScrollAtEnd={!isReadOnly}
         style={styles.list}
         testID="tape"
+        // On the web the list is a plain element, which ignores testID.
+        data-testid="tape"
       />
       {count === 0 && !isReadOnly && (
         <View style={styles.hintSlot}>

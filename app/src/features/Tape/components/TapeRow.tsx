@@ -1,5 +1,6 @@
 import { type ScreenRow, screenRows } from "@paper-tape/common/share/screen";
 import { rowText } from "@paper-tape/common/share/text";
+import { ERROR } from "@paper-tape/common/tape/value";
 import { type FC, memo, useEffect, useRef, useState } from "react";
 import { Pressable, View } from "react-native";
 import Swipeable, {
@@ -12,14 +13,15 @@ import { t } from "@/translations/t";
 import { useTape, useTapeValue } from "../hooks/useTape";
 import { runRowCommand } from "../services/rowCommands";
 import { useRowStyles } from "../styles/useRowStyles";
-import { RowFace } from "./RowFace";
-import { SourceHint } from "./SourceHint";
+import { RowFace, sourceHintOf } from "./RowFace";
 import { SwipeActions } from "./SwipeActions";
+import { UpdateButton } from "./UpdateButton";
 
 const spokenLabel = (row: ScreenRow, number: number): string =>
   [
     t("tape.line", { number: String(number) }),
     rowText({ ...row, highlight: undefined }).replace("→", t("tape.gives")),
+    sourceHintOf(row),
     row.highlight &&
       t("tape.highlighted", { colour: t(`tape.highlights.${row.highlight}`) }),
   ]
@@ -71,12 +73,8 @@ const RowBody: FC<RowBodyProps> = ({ index, isSwiped, onMenu }) => {
       >
         <RowFace row={row} />
       </Pressable>
-      {row.sourceNumber > 0 && (
-        <SourceHint
-          index={index}
-          number={row.sourceNumber}
-          result={row.sourceResult}
-        />
+      {row.sourceNumber > 0 && row.sourceResult !== ERROR && !isReadOnly && (
+        <UpdateButton index={index} />
       )}
     </View>
   );
@@ -86,16 +84,20 @@ export const TapeRow = memo(function TapeRow({ index, onMenu }: RowProps) {
   const styles = useRowStyles();
   const control = useTape();
   const swipeable = useRef<SwipeableMethods>(null);
-  const [isSwiped, setIsSwiped] = useState(false);
+  const [swipedIndex, setSwipedIndex] = useState<number | null>(null);
+  const isSwiped = swipedIndex === index;
 
-  // Open actions must never come to stand beside another line.
+  // Open actions must never come to stand beside another line, whether the
+  // tape changes or the list reuses this row.
   useEffect(() => {
     if (!isSwiped) return;
-    const close = (): void => {
-      swipeable.current?.reset();
-      setIsSwiped(false);
+    const row = swipeable.current;
+    const unsubscribe = control.store.subscribe(() => setSwipedIndex(null));
+    return () => {
+      unsubscribe();
+      row?.reset();
+      setSwipedIndex(null);
     };
-    return control.store.subscribe(close);
   }, [isSwiped, control]);
 
   return (
@@ -104,8 +106,8 @@ export const TapeRow = memo(function TapeRow({ index, onMenu }: RowProps) {
       enabled={!control.isReadOnly}
       overshootRight={false}
       rightThreshold={40}
-      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
-      onSwipeableClose={() => setIsSwiped(false)}
+      onSwipeableOpenStartDrag={() => setSwipedIndex(index)}
+      onSwipeableClose={() => setSwipedIndex(null)}
       renderRightActions={() => (
         <View style={styles.swipeActions}>
           {isSwiped && (

@@ -3,7 +3,7 @@ import { FONTS } from "@/context/fonts";
 
 const EDGE = 10;
 /** Seven keys of 44 px, with their gaps. */
-const NARROWEST_LANDSCAPE_PANEL = 364;
+const NARROWEST_LANDSCAPE_PANEL = 366;
 
 export const useCalculatorStyles = createStyleHook(
   ({ colors }, { insets, isLandscape, isTablet, scaled }) => {
@@ -63,7 +63,7 @@ export const useCalculatorStyles = createStyleHook(
           : { right: 0, height: 150 }),
       },
       display: {
-        minHeight: scaled(isLandscape ? 56 : 68),
+        minHeight: scaled(isLandscape ? 52 : 68),
         paddingHorizontal: 14,
         paddingVertical: 4,
         flexDirection: "row",

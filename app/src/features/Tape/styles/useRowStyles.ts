@@ -8,6 +8,7 @@ export const ROW_HEIGHT = 44;
 export const useRowStyles = createStyleHook(
   ({ colors }, { scaled, fontScale }) => {
     const gutter = scaled(22) * fontScale;
+    const updateWidth = scaled(76) * fontScale;
     const figure = {
       maxWidth: "100%",
       textAlign: "right",
@@ -76,16 +77,21 @@ export const useRowStyles = createStyleHook(
       note: { ...smallPrint, marginLeft: gutter },
       actsOn: { ...smallPrint, textAlign: "right", marginRight: "34%" },
       sourceHint: {
-        minHeight: 44,
-        paddingLeft: 14 + gutter,
-        paddingRight: 14,
-        flexDirection: "row",
-        alignItems: "center",
-        gap: 12,
-        backgroundColor: colors.card,
+        paddingTop: 12,
+        paddingBottom: 8,
+        marginRight: updateWidth,
       },
-      sourceText: { ...smallPrint, flex: 1 },
-      sourceAction: {
+      update: {
+        position: "absolute",
+        right: 0,
+        bottom: 0,
+        width: updateWidth,
+        minHeight: 44,
+        paddingRight: 14,
+        alignItems: "flex-end",
+        justifyContent: "center",
+      },
+      updateLabel: {
         fontFamily: FONTS.semibold,
         fontSize: scaled(14),
         color: colors.primary,
@@ -102,7 +108,7 @@ export const useRowStyles = createStyleHook(
         backgroundColor: colors.primary,
       },
       swipeDelete: { backgroundColor: colors.negative },
-      swipePressed: { opacity: 0.8 },
+      dimmed: { opacity: 0.8 },
       swipeLabel: {
         fontFamily: FONTS.semibold,
         fontSize: scaled(10),

@@ -1,0 +1,26 @@
+import type { FC } from "react";
+import { Pressable, Text } from "react-native";
+
+import { t } from "@/translations/t";
+
+import { useTape } from "../hooks/useTape";
+import { useRowStyles } from "../styles/useRowStyles";
+
+type UpdateButtonProps = { index: number };
+
+/** Brings a carried line up to date with its source. */
+export const UpdateButton: FC<UpdateButtonProps> = ({ index }) => {
+  const styles = useRowStyles();
+  const { dispatch } = useTape();
+
+  return (
+    <Pressable
+      role="button"
+      onPress={() => dispatch({ type: "update", index })}
+      style={({ pressed }) => [styles.update, pressed && styles.dimmed]}
+      testID="row-update"
+    >
+      <Text style={styles.updateLabel}>{t("tape.actions.update")}</Text>
+    </Pressable>
+  );
+};

@@ -1,0 +1,102 @@
+import type { LegendListRef } from "@legendapp/list/react-native";
+import { rowCountOf, type TapeState } from "@paper-tape/common/tape/state";
+import { lastLine } from "@paper-tape/common/tape/tape";
+import { type RefObject, useEffect, useState } from "react";
+import type { NativeScrollEvent, NativeSyntheticEvent } from "react-native";
+
+import { ROW_HEIGHT } from "../styles/useRowStyles";
+import { useTape } from "./useTape";
+
+/** While folded, the list holds between half and one and a half of these. */
+const FOLD_ROWS = 200;
+const UNFOLD_MARGIN_ROWS = 20;
+
+const foldedCount = (count: number): number =>
+  Math.max(0, Math.floor(count / FOLD_ROWS - 0.5) * FOLD_ROWS);
+
+/** The row that the user should see after a change, if any. */
+const rowToShow = (state: TapeState, before: TapeState): number => {
+  const last = rowCountOf(state) - 1;
+  if (state.draft) return Math.min(state.draft.index, last);
+  const hasNewEnd =
+    last >= rowCountOf(before) &&
+    lastLine(state.tape)?.id !== lastLine(before.tape)?.id;
+  return hasNewEnd ? last : -1;
+};
+
+type TapeScrolling = {
+  /** The rows before this one are a blank of about their height. */
+  firstListed: number;
+  /** The row that was being edited when the tape was left. */
+  resumedIndex: number | undefined;
+  handleScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
+};
+
+/**
+ * Keeps the row that the keys write on in view. The list walks all its rows
+ * whenever one is added, so while the user types at the end, the rows far above
+ * are folded away. Scrolling towards them brings them back.
+ */
+export const useTapeScrolling = (
+  list: RefObject<LegendListRef | null>,
+  count: number,
+): TapeScrolling => {
+  const { store, isReadOnly } = useTape();
+  const [resumedIndex] = useState(() => {
+    const { draft } = store.getState().state;
+    return draft?.mode === "edit" ? draft.index : undefined;
+  });
+  const [isFolded, setIsFolded] = useState(
+    !isReadOnly && resumedIndex === undefined,
+  );
+  const [jump, setJump] = useState<{ index: number }>();
+  const firstListed = isFolded ? foldedCount(count) : 0;
+
+  const handleScroll: TapeScrolling["handleScroll"] = ({ nativeEvent }) => {
+    const index = Math.floor(nativeEvent.contentOffset.y / ROW_HEIGHT);
+    if (firstListed === 0 || index > firstListed + UNFOLD_MARGIN_ROWS) return;
+    setIsFolded(false);
+    // After a jump into the blank, the list has no row on screen to hold on to.
+    if (index < firstListed) setJump({ index: Math.max(index, 0) });
+  };
+
+  useEffect(() => {
+    if (jump) void list.current?.scrollToIndex({ ...jump, animated: false });
+  }, [jump, list]);
+
+  useEffect(() => {
+    let frame = 0;
+    const reveal = (index: number, isLast: boolean): void => {
+      if (!list.current) return;
+      const { start, end, isAtEnd, data } = list.current.getState();
+      const listed = index - Number(data[0]);
+      if (isLast && !isAtEnd)
+        void list.current.scrollToEnd({ animated: false });
+      if (!isLast && (listed < start || listed > end)) {
+        void list.current.scrollToIndex({
+          index: listed,
+          viewPosition: 0.5,
+          animated: false,
+        });
+      }
+    };
+
+    const unsubscribe = store.subscribe(({ state }, { state: before }) => {
+      const index = state === before ? -1 : rowToShow(state, before);
+      if (index < 0) return;
+      const isLast = index === rowCountOf(state) - 1;
+      if (isLast && list.current?.getState().isAtEnd) setIsFolded(true);
+      if (index < foldedCount(rowCountOf(state))) setIsFolded(false);
+
+      cancelAnimationFrame(frame);
+      // By then the list has the new row.
+      frame = requestAnimationFrame(() => reveal(index, isLast));
+    });
+    return () => {
+      unsubscribe();
+      cancelAnimationFrame(frame);
+    };
+  }, [store, list]);
+
+  return { firstListed, resumedIndex, handleScroll };
+};

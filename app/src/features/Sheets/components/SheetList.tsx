@@ -41,10 +41,11 @@ export const SheetList = memo(function SheetList({
       keyExtractor={(id) => id}
       renderItem={({ item }) => <ListedSheet id={item} {...handlers} />}
       estimatedItemSize={136}
-      recycleItems={false}
+      recycleItems
       style={styles.list}
       contentContainerStyle={styles.listContent}
       testID="sheets"
+      data-testid="sheets"
     />
   );
 });

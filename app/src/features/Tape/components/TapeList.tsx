@@ -1,7 +1,7 @@
 import { LegendList, type LegendListRef } from "@legendapp/list/react-native";
 import { formatTyped } from "@paper-tape/common/format/formatNumber";
 import { rowCountOf } from "@paper-tape/common/tape/state";
-import { memo, useCallback, useMemo, useRef } from "react";
+import { memo, useCallback, useRef } from "react";
 import { Text, View } from "react-native";
 
 import { t } from "@/translations/t";
@@ -12,6 +12,11 @@ import { useCalculatorStyles } from "../styles/useCalculatorStyles";
 import { ROW_HEIGHT } from "../styles/useRowStyles";
 import { TapeRow } from "./TapeRow";
 
+const typeOfItem = (item: number): string => (item < 0 ? "fold" : "row");
+
+const heightOfFold = (item: number): number | undefined =>
+  item < 0 ? -item * ROW_HEIGHT : undefined;
+
 type TapeListProps = { onMenu: (index: number) => void };
 
 /** Knows only how many rows there are. Each row reads its own line. */
@@ -20,25 +25,11 @@ export const TapeList = memo(function TapeList({ onMenu }: TapeListProps) {
   const { format, isReadOnly } = useTape();
   const count = useTapeValue(rowCountOf);
   const list = useRef<LegendListRef>(null);
-  const { firstListed, resumedIndex, handleScroll } = useTapeScrolling(
-    list,
-    count,
-  );
+  const { items, resumedIndex, handleScroll } = useTapeScrolling(list, count);
 
-  const indexes = useMemo(
-    () =>
-      Array.from(
-        { length: count - firstListed },
-        (_, nth) => firstListed + nth,
-      ),
-    [count, firstListed],
-  );
-  const fold = useMemo(() => {
-    const blank = { height: firstListed * ROW_HEIGHT };
-    return <View style={blank} />;
-  }, [firstListed]);
   const renderRow = useCallback(
-    ({ item }: { item: number }) => <TapeRow index={item} onMenu={onMenu} />,
+    ({ item }: { item: number }) =>
+      item < 0 ? null : <TapeRow index={item} onMenu={onMenu} />,
     [onMenu],
   );
 
@@ -46,13 +37,13 @@ export const TapeList = memo(function TapeList({ onMenu }: TapeListProps) {
     <View style={styles.paper}>
       <LegendList
         ref={list}
-        data={indexes}
+        data={items}
         keyExtractor={String}
         renderItem={renderRow}
         estimatedItemSize={ROW_HEIGHT}
         recycleItems
-        ListHeaderComponent={fold}
-        estimatedHeaderSize={firstListed * ROW_HEIGHT}
+        getItemType={typeOfItem}
+        getFixedItemSize={heightOfFold}
         onScroll={handleScroll}
         maintainVisibleContentPosition
         initialScrollIndex={resumedIndex}

@@ -1,7 +1,7 @@
 import type { LegendListRef } from "@legendapp/list/react-native";
 import { rowCountOf, type TapeState } from "@paper-tape/common/tape/state";
 import { lastLine } from "@paper-tape/common/tape/tape";
-import { type RefObject, useEffect, useState } from "react";
+import { type RefObject, useEffect, useMemo, useState } from "react";
 import type { NativeScrollEvent, NativeSyntheticEvent } from "react-native";
 
 import { ROW_HEIGHT } from "../styles/useRowStyles";
@@ -25,8 +25,8 @@ const rowToShow = (state: TapeState, before: TapeState): number => {
 };
 
 type TapeScrolling = {
-  /** The rows before this one are a blank of about their height. */
-  firstListed: number;
+  /** Row indexes. A first item of -n stands for n folded rows. */
+  items: number[];
   /** The row that was being edited when the tape was left. */
   resumedIndex: number | undefined;
   handleScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
@@ -49,27 +49,27 @@ export const useTapeScrolling = (
   const [isFolded, setIsFolded] = useState(
     !isReadOnly && resumedIndex === undefined,
   );
-  const [jump, setJump] = useState<{ index: number }>();
-  const firstListed = isFolded ? foldedCount(count) : 0;
+  const folded = isFolded ? foldedCount(count) : 0;
+
+  const items = useMemo(() => {
+    const rows = Array.from(
+      { length: count - folded },
+      (_, nth) => folded + nth,
+    );
+    return folded > 0 ? [-folded, ...rows] : rows;
+  }, [count, folded]);
 
   const handleScroll: TapeScrolling["handleScroll"] = ({ nativeEvent }) => {
-    const index = Math.floor(nativeEvent.contentOffset.y / ROW_HEIGHT);
-    if (firstListed === 0 || index > firstListed + UNFOLD_MARGIN_ROWS) return;
-    setIsFolded(false);
-    // After a jump into the blank, the list has no row on screen to hold on to.
-    if (index < firstListed) setJump({ index: Math.max(index, 0) });
+    const top = nativeEvent.contentOffset.y / ROW_HEIGHT;
+    if (folded > 0 && top < folded + UNFOLD_MARGIN_ROWS) setIsFolded(false);
   };
-
-  useEffect(() => {
-    if (jump) void list.current?.scrollToIndex({ ...jump, animated: false });
-  }, [jump, list]);
 
   useEffect(() => {
     let frame = 0;
     const reveal = (index: number, isLast: boolean): void => {
       if (!list.current) return;
       const { start, end, isAtEnd, data } = list.current.getState();
-      const listed = index - Number(data[0]);
+      const listed = data.indexOf(index);
       if (isLast && !isAtEnd)
         void list.current.scrollToEnd({ animated: false });
       if (!isLast && (listed < start || listed > end)) {
@@ -98,5 +98,5 @@ export const useTapeScrolling = (
     };
   }, [store, list]);
 
-  return { firstListed, resumedIndex, handleScroll };
+  return { items, resumedIndex, handleScroll };
 };

@@ -26,6 +26,7 @@ export const NoticeBar: FC = () => {
       onDismiss={dismissNotice}
       style={styles.notice}
       wrapperStyle={styles.noticeWrapper}
+      pointerEvents={action ? "box-none" : "none"}
       testID="notice"
     >
       {text}

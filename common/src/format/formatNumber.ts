@@ -10,7 +10,7 @@ export const DEFAULT_FORMAT: NumberFormat = {
   decimals: 2,
 };
 
-export const MINUS = "−";
+const MINUS = "−";
 const NO_BREAK_SPACE = "\u00a0";
 
 const grouped = (whole: string, format: NumberFormat): string => {
@@ -61,7 +61,7 @@ export const rounded = (decimal: string, places: number): string =>
     ? decimal
     : new Amount(decimal).toDP(places).toFixed();
 
-export const isNegativeText = (decimal: string): boolean =>
+const isNegativeText = (decimal: string): boolean =>
   decimal.startsWith("-") && !isZeroText(decimal);
 
 /** An amount of money: padded to the format's places, never rounded. */

@@ -16,6 +16,8 @@ export const useCalculatorStyles = createStyleHook(
       readOnly: { flex: 1, width: "100%", maxWidth: 760, alignSelf: "center" },
       tapeSide: {
         flex: 1,
+        // Beside the wash, the shapes behind the screen would end in a cut edge.
+        backgroundColor: isLandscape ? colors.page : undefined,
         paddingBottom: isLandscape ? Math.max(insets.bottom, EDGE) : 0,
       },
       paper: {

@@ -44,7 +44,8 @@ export const useRowStyles = createStyleHook(
       },
       line: { flexDirection: "row", alignItems: "baseline" },
       operator: {
-        width: gutter,
+        minWidth: gutter,
+        paddingRight: 6,
         fontFamily: FONTS.semibold,
         fontSize: scaled(17),
         color: colors.primary,

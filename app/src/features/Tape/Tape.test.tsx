@@ -1,0 +1,117 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { createAudioPlayer } from "expo-audio";
+import * as Clipboard from "expo-clipboard";
+import * as Haptics from "expo-haptics";
+import { useKeyEventListener } from "expo-key-event";
+import {
+  AccessibilityInfo,
+  AppState,
+  Dimensions,
+  Platform,
+} from "react-native";
+
+import { useSettings } from "@/state/settings";
+import { disk } from "@/testing/fakeStorage";
+import {
+  launch,
+  press,
+  resultOfRow,
+  rowAction,
+  settle,
+  tapRow,
+  type,
+} from "@/testing/phone";
+
+jest.mock("expo", () => ({
+  ...jest.requireActual("expo"),
+  isRunningInExpoGo: () => false,
+}));
+jest.mock("expo-haptics");
+jest.mock("expo-clipboard", () => ({
+  getStringAsync: jest.fn(),
+  setStringAsync: jest.fn(async () => true),
+}));
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  await launch();
+  await press("new-sheet");
+});
+
+const resize = (width, height) =>
+  act(() =>
+    Dimensions.set({ window: { width, height, scale: 2, fontScale: 1 } }),
+  );
+
+test("keys buzz by default and click only when asked to", async () => {
+  const haptic =
+    Platform.OS === "android"
+      ? Haptics.performAndroidHapticsAsync
+      : Haptics.impactAsync;
+  await type("1");
+  expect(haptic).toHaveBeenCalledTimes(1);
+  expect(createAudioPlayer).not.toHaveBeenCalled();
+
+  act(() => useSettings.change({ sound: true, haptics: false }));
+  await type("23");
+  expect(haptic).toHaveBeenCalledTimes(1);
+  expect(createAudioPlayer.mock.results[0].value.play).toHaveBeenCalledTimes(2);
+});
+
+test("each new total is announced, and a row reads as a sentence", async () => {
+  await type("4 + 6 =");
+  await tapRow(1);
+  await type("5 =");
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
+    ["Total 10.00"],
+    ["Total 11.00"],
+  ]);
+  expect(
+    screen.getByRole("button", { name: "Line 2, + 6.00 gives 11.00" }),
+  ).toBeOnTheScreen();
+});
+
+test("the clipboard takes a result and gives a column", async () => {
+  await type("1 − 1235 =");
+  await rowAction(3, "copy-result");
+  expect(Clipboard.setStringAsync).toHaveBeenCalledWith("-1,234.00");
+
+  Clipboard.getStringAsync.mockResolvedValue("Amount\n2,50 €\n4,00 €");
+  fireEvent(screen.getByTestId("display"), "longPress");
+  await settle();
+  await press("action-paste");
+  expect(resultOfRow(5)).toHaveTextContent("6.50");
+});
+
+test("a hardware keyboard types and undoes", async () => {
+  const strike = (event) =>
+    act(() => useKeyEventListener.mock.lastCall[0](event));
+  strike({ key: "Digit7", character: "7" });
+  strike({ key: "Digit8", character: "*", shiftKey: true });
+  strike({ key: "ShiftLeft", character: "" });
+  strike({ key: "Digit6", character: "6" });
+  strike({ key: "Enter", character: "\r" });
+  await settle();
+  expect(resultOfRow(3)).toHaveTextContent("42.00");
+  strike({ key: "KeyZ", character: "", ctrlKey: true });
+  await settle();
+  expect(screen.queryByTestId("row-3")).toBeNull();
+});
+
+test("going to the background writes without waiting", async () => {
+  fireEvent.press(screen.getByTestId("key-7"));
+  for (const [event, listener] of AppState.addEventListener.mock.calls) {
+    if (event === "change") listener("background");
+  }
+  await settle(0);
+  expect([...disk.records.values()].join()).toContain('"typed":"7"');
+});
+
+test("turning the phone keeps the entry and adds the landscape keys", async () => {
+  await type("16");
+  resize(844, 390);
+  await type("√");
+  resize(390, 844);
+  expect(resultOfRow(1)).toHaveTextContent("4.00");
+  expect(screen.queryByTestId("key-sqrt")).toBeNull();
+});

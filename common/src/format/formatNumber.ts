@@ -1,4 +1,5 @@
 import { Amount, ERROR, isZeroText } from "../tape/value";
+import { fencedOff } from "./direction";
 import type { NumberFormat } from "./numberFormat";
 
 export const DEFAULT_FORMAT: NumberFormat = {
@@ -23,9 +24,9 @@ const grouped = (whole: string, format: NumberFormat): string => {
 };
 
 const withSymbol = (digits: string, format: NumberFormat): string => {
-  const { symbol, symbolPos } = format;
-  if (!symbol) return digits;
-  if (symbolPos === "after") return digits + NO_BREAK_SPACE + symbol;
+  if (!format.symbol) return digits;
+  const symbol = fencedOff(format.symbol);
+  if (format.symbolPos === "after") return digits + NO_BREAK_SPACE + symbol;
   // "CHF 5" and "Rs. 5" need the gap that "$5" does not.
   return symbol + (/[a-z.\d]$/i.test(symbol) ? NO_BREAK_SPACE : "") + digits;
 };

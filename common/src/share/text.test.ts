@@ -22,3 +22,10 @@ test("a sheet reads as text, its open group closed by a subtotal", () => {
 × 3 → 15.00
 Subtotal 15.00`);
 });
+
+test("an Arabic comment does not set its line's direction in a chat", () => {
+  const tape = tapeOf([
+    { id: "1", op: "start", operand: "5", comment: "تاكسي" },
+  ]);
+  expect(sheetText("A", tape, DEFAULT_FORMAT)).toContain("5.00 · \u200eتاكسي");
+});

@@ -1,3 +1,4 @@
+import { fencedOff } from "../format/direction";
 import type { NumberFormat } from "../format/numberFormat";
 import type { Tape } from "../tape/tape";
 import { type DisplayRow, displayRows } from "./rows";
@@ -21,7 +22,7 @@ const figuresOf = (row: DisplayRow): string => {
 export const rowText = (row: DisplayRow): string =>
   figuresOf(row) +
   (row.reason && ` (${row.reason})`) +
-  (row.comment && ` · ${oneLine(row.comment)}`) +
+  (row.comment && ` · ${fencedOff(oneLine(row.comment))}`) +
   (row.highlight ? ` ${HIGHLIGHT_MARKS[row.highlight]}` : "");
 
 /** The name, then each group after a blank line. */

@@ -3,9 +3,11 @@ import { domToBlob } from "modern-screenshot";
 import type { SharedFile } from "./fileKinds";
 import { writeFile } from "./files.web";
 
-/** Copying every computed style of every row takes several times as long. */
-const COPIED_STYLES =
-  `display position top left right bottom box-sizing width height
+/**
+ * Copying every computed style is slow. Widths and heights are left out too:
+ * frozen, they would break a figure in two if its font can't be fetched.
+ */
+const COPIED_STYLES = `display position top left right bottom box-sizing
   min-width flex-direction flex-grow flex-shrink flex-basis align-items justify-content
   column-gap overflow transform background-color color direction unicode-bidi
   margin-top margin-right margin-bottom margin-left

@@ -9,15 +9,14 @@ export const RECEIPT = {
   maxWidth: 1440,
   margin: 24,
   padding: 36,
-  operatorWidth: 36,
-  columnGap: 28,
+  columnGap: 24,
   title: { size: 40, height: 52 },
-  figure: { size: 25, height: 34 },
+  figure: { size: 25, height: 33 },
   total: { size: 28, height: 38 },
   note: { size: 20, height: 28 },
-  /** Under a row's notes, so that they don't seem to be the next row's. */
-  noteGap: 8,
-  rule: 2,
+  noteGap: 4,
+  /** Above a line, and twice as thick above a total. */
+  rule: 1,
   /** All that is above and below the rows, apart from the title. */
   frameHeight: 256,
 } as const;
@@ -27,9 +26,10 @@ export type ReceiptColumns = { width: number; resultWidth: number };
 type TextSize = { size: number; height: number };
 
 const SIDES = 2 * (RECEIPT.margin + RECEIPT.padding);
-const MIN_RESULT_WIDTH = 190;
+const MIN_RESULT_WIDTH = 130;
 /** A line of words ends early where the next word does not fit. */
 const LINE_FILL = 0.85;
+const LINE_BREAK = /[\n\r\u2028\u2029]/;
 
 /** No font is at hand here, so widths are generous guesses, in ems. */
 const emsOf = (text: string): number => {
@@ -43,9 +43,9 @@ const emsOf = (text: string): number => {
   return ems;
 };
 
-const operandWidthOf = ({ operand, amount, label }: DisplayRow): number =>
-  emsOf(operand) * RECEIPT.figure.size +
-  emsOf(amount ? ` (${amount})` : label) * RECEIPT.note.size;
+const operandWidthOf = (row: DisplayRow): number =>
+  emsOf(`${row.operator} ${row.operand}`) * RECEIPT.figure.size +
+  emsOf(row.amount ? ` (${row.amount})` : row.label) * RECEIPT.note.size;
 
 export const isTotalRow = ({ kind }: DisplayRow): boolean =>
   kind === "total" || kind === "subtotal";
@@ -60,41 +60,53 @@ const resultWidthOf = (row: DisplayRow): number =>
 export const columnsFor = (rows: readonly DisplayRow[]): ReceiptColumns => {
   const widest = (widthOf: (row: DisplayRow) => number): number =>
     Math.ceil(rows.reduce((most, row) => Math.max(most, widthOf(row)), 0));
-  const { minWidth, maxWidth, operatorWidth, columnGap } = RECEIPT;
+  const { minWidth, maxWidth, columnGap } = RECEIPT;
   const resultWidth = Math.min(
     Math.max(widest(resultWidthOf), MIN_RESULT_WIDTH),
     maxWidth * 0.4,
   );
-  const needed =
-    SIDES + operatorWidth + widest(operandWidthOf) + columnGap + resultWidth;
+  const needed = SIDES + widest(operandWidthOf) + 2 * columnGap + resultWidth;
   return { width: Math.min(Math.max(needed, minWidth), maxWidth), resultWidth };
 };
 
 const proseHeight = (text: string, font: TextSize, room: number): number =>
   text
-    .split(/[\n\r\u2028\u2029]/)
+    .split(LINE_BREAK)
     .map((line) => Math.ceil((emsOf(line) * font.size) / (room * LINE_FILL)))
     .reduce((height, lines) => height + Math.max(1, lines) * font.height, 0);
 
 export const frameHeightOf = (name: string, columns: ReceiptColumns): number =>
   RECEIPT.frameHeight + proseHeight(name, RECEIPT.title, columns.width - SIDES);
 
+const operandRoomIn = ({ width, resultWidth }: ReceiptColumns): number =>
+  width - SIDES - 2 * RECEIPT.columnGap - resultWidth;
+
+/** A short comment stands before its figure, as an item does on a till receipt. */
+export const isCommentBeside = (
+  row: DisplayRow,
+  columns: ReceiptColumns,
+): boolean =>
+  row.label === "" &&
+  !LINE_BREAK.test(row.comment) &&
+  emsOf(row.comment) * RECEIPT.note.size + operandWidthOf(row) <=
+    operandRoomIn(columns);
+
 export const rowHeightOf = (
   row: DisplayRow,
-  { width, resultWidth }: ReceiptColumns,
+  columns: ReceiptColumns,
 ): number => {
-  const room = width - SIDES - RECEIPT.operatorWidth;
-  const operandRoom = room - RECEIPT.columnGap - resultWidth;
   const lines = Math.ceil(
     Math.max(
-      operandWidthOf(row) / operandRoom,
-      resultWidthOf(row) / resultWidth,
+      operandWidthOf(row) / operandRoomIn(columns),
+      resultWidthOf(row) / columns.resultWidth,
     ),
   );
-  let height = lines * resultSizeOf(row).height;
-  if (isTotalRow(row)) height += RECEIPT.rule;
-  for (const note of [row.reason, row.comment]) {
-    if (note) height += proseHeight(note, RECEIPT.note, room) + RECEIPT.noteGap;
-  }
-  return height;
+  const rule = (isTotalRow(row) ? 2 : 1) * RECEIPT.rule;
+  return [row.reason, isCommentBeside(row, columns) ? "" : row.comment]
+    .filter(Boolean)
+    .map((note) => proseHeight(note, RECEIPT.note, columns.width - SIDES))
+    .reduce(
+      (height, note) => height + note + RECEIPT.noteGap,
+      rule + lines * resultSizeOf(row).height,
+    );
 };

@@ -35,7 +35,7 @@ export const share = {
     editors:
       "Anyone with this link can change what it shows. People with the view-only link see those changes too.",
     unanswered:
-      "An earlier upload got no answer, so it may have arrived. Create link finishes it, and Stop sharing removes it.",
+      "An earlier try didn't finish, and its upload may have arrived. Create link finishes it, and Stop sharing removes it.",
     gone: "This sheet's link no longer exists. You can make a new one.",
     create: "Create link",
     copy: "Copy",

@@ -1,5 +1,5 @@
 import type { TapeAction } from "@paper-tape/common/tape/reducer";
-import { type FC, useCallback, useState } from "react";
+import { type FC, useCallback, useEffect, useState } from "react";
 import { View } from "react-native";
 import { Text } from "react-native-paper";
 import { useStore } from "zustand";
@@ -15,6 +15,7 @@ import type { SheetStore } from "@/state/sheets/sheet";
 import { t } from "@/translations/t";
 
 import { useLinkAction } from "../hooks/useLinkAction";
+import { closeDraft } from "../services/drafts";
 import { type LinkAccess, saveToLink } from "../services/sync";
 import { useShareStyles } from "../styles/useShareStyles";
 import { ConflictDialog } from "./ConflictDialog";
@@ -59,6 +60,9 @@ export const LinkEditor: FC<LinkEditorProps> = ({
     setSavedTape(draft.getState().state.tape);
     save.reset();
   };
+
+  // If storage fails, the next opening of the link closes it.
+  useEffect(() => () => void closeDraft(draft).catch(() => undefined), [draft]);
 
   const header = (
     <>

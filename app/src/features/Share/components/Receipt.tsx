@@ -4,16 +4,12 @@ import type { ReceiptPage } from "@paper-tape/common/share/receiptPages";
 import { memo } from "react";
 import { View } from "react-native";
 
-import { captureScale } from "@/device/capture";
 import type { Sheet } from "@/state/sheets/sheet";
 import { t } from "@/translations/t";
 
 import { dateText, lineCountText, placeText } from "../services/wording";
 import { receiptStyles, TOOTH_WIDTH } from "../styles/receiptStyles";
 import { PrintedText, ReceiptRow } from "./ReceiptRow";
-
-/** A short receipt has pixels to spare, and is drawn sharper. */
-const SHARP = { zoom: 1.5, maxHeight: 2600 };
 
 type ReceiptProps = {
   sheet: Sheet;
@@ -26,8 +22,7 @@ type ReceiptProps = {
 /** One image. `RECEIPT.frameHeight` allows for all that is not a row or the name. */
 export const Receipt = memo(function Receipt(props: ReceiptProps) {
   const { sheet, format, page, index, total } = props;
-  const zoom = total === 1 && page.height <= SHARP.maxHeight ? SHARP.zoom : 1;
-  const styles = receiptStyles(page, zoom / captureScale());
+  const styles = receiptStyles(page, total === 1);
   const teeth = Math.round((page.width - 2 * RECEIPT.margin) / TOOTH_WIDTH);
   const lines =
     total === 1
@@ -54,7 +49,13 @@ export const Receipt = memo(function Receipt(props: ReceiptProps) {
           </View>
         </View>
         {page.rows.map((row, key) => (
-          <ReceiptRow key={key} row={row} format={format} styles={styles} />
+          <ReceiptRow
+            key={key}
+            row={row}
+            columns={page}
+            format={format}
+            styles={styles}
+          />
         ))}
         {page.rows.length === 0 && (
           <PrintedText style={[styles.smallPrint, styles.row]}>

@@ -1,6 +1,11 @@
 import { createStore } from "zustand";
 
-import { createSheet, deleteSheet, loadSheet } from "@/state/sheets/library";
+import {
+  createSheet,
+  deleteSheet,
+  loadedSheet,
+  loadSheet,
+} from "@/state/sheets/library";
 import type { Sheet, SheetStore } from "@/state/sheets/sheet";
 
 import { LinkError } from "./linkError";
@@ -36,6 +41,16 @@ const startDraft = (linkId: string, link: LinkVersion): SheetStore => {
   return draft;
 };
 
+/** Removes a stored draft that holds nothing which its link lacks. */
+export const closeDraft = async (draft: SheetStore): Promise<void> => {
+  const sheet = draft.getState();
+  if (sheet.kind !== "draft" || !loadedSheet(sheet.id) || hasEdits(sheet))
+    return;
+  await deleteSheet(sheet.id).catch(() => {
+    throw new LinkError("storage");
+  });
+};
+
 /** Edits that never reached the link come first, and need no connection. */
 export const openDraft = async (
   linkId: string,
@@ -44,10 +59,6 @@ export const openDraft = async (
   if (stored && hasEdits(stored.getState()))
     return { draft: stored, isResumed: true };
 
-  if (stored) {
-    await deleteSheet(draftIdOf(linkId)).catch(() => {
-      throw new LinkError("storage");
-    });
-  }
+  if (stored) await closeDraft(stored);
   return { draft: startDraft(linkId, await getLink(linkId)), isResumed: false };
 };

@@ -13,7 +13,8 @@ export type LinkVersion = { snapshot: Snapshot; version: number };
 export const snapshotOf = (sheet: Sheet, format: NumberFormat): Snapshot => ({
   name: sheet.name,
   format,
-  ...sheet.draftOf,
+  // A draft that a second tab turned into a sheet may get a link of its own.
+  ...(!sheet.link && sheet.draftOf),
   lines: linesOf(sheet.state.tape),
 });
 

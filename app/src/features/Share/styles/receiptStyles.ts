@@ -4,15 +4,22 @@ import { StyleSheet, type TextStyle } from "react-native";
 
 import { FONTS } from "@/context/fonts";
 import { LIGHT } from "@/context/look/palette";
+import { captureScale } from "@/device/capture";
 
 export const TOOTH_WIDTH = 24;
 
 const ROW_INSET = 12;
 
-/** `unit` is the layout length of one pixel of the design. Always dark on white. */
+/** A short receipt has pixels to spare: it is drawn sharper, with more air. */
+const ROOMY = { maxHeight: 2600, zoom: 1.5, air: 8 };
+const TIGHT = { zoom: 1, air: 0 };
+
+/** Dark on white whatever the theme, and the same size on every screen. */
 // eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- inferred, as in every style sheet
-export const receiptStyles = (page: ReceiptPage, unit: number) => {
-  const px = (pixels: number): number => pixels * unit;
+export const receiptStyles = (page: ReceiptPage, isOnlyPage: boolean) => {
+  const { zoom, air } =
+    isOnlyPage && page.height <= ROOMY.maxHeight ? ROOMY : TIGHT;
+  const px = (pixels: number): number => (pixels * zoom) / captureScale();
   const text = (font: { size: number; height: number }): TextStyle => ({
     fontFamily: FONTS.regular,
     fontSize: px(font.size),
@@ -48,54 +55,52 @@ export const receiptStyles = (page: ReceiptPage, unit: number) => {
     ends: { flexDirection: "row", justifyContent: "space-between" },
     smallPrint,
     accent: { fontFamily: FONTS.semibold, color: LIGHT.primary },
-    footer: {
-      marginTop: px(24),
-      marginHorizontal: px(ROW_INSET),
-      paddingVertical: px(16),
-      borderTopWidth: px(RECEIPT.rule),
-      borderTopColor: LIGHT.border,
+    footer: { paddingHorizontal: px(ROW_INSET), paddingVertical: px(28) },
+    tornEdge: {
+      paddingBottom: (px(TOOTH_WIDTH) - toothSide) / 2,
+      overflow: "hidden",
     },
-    tornEdge: { height: px(TOOTH_WIDTH / 2), overflow: "hidden" },
     teeth: {
       marginTop: -toothSide / 2,
       flexDirection: "row",
       justifyContent: "space-around",
     },
     tooth: {
-      width: toothSide,
-      height: toothSide,
+      padding: toothSide / 2,
       backgroundColor: LIGHT.paper,
       transform: [{ rotate: "45deg" }],
     },
-    row: { paddingHorizontal: px(ROW_INSET) },
-    totalRow: { borderTopWidth: px(RECEIPT.rule), borderTopColor: LIGHT.text },
+    row: {
+      paddingHorizontal: px(ROW_INSET),
+      paddingVertical: px(air),
+      borderTopWidth: px(RECEIPT.rule),
+      borderTopColor: LIGHT.border,
+    },
+    startRow: { marginTop: px(2 * air), borderTopColor: LIGHT.paper },
+    totalRow: {
+      borderTopWidth: px(2 * RECEIPT.rule),
+      borderTopColor: LIGHT.text,
+      backgroundColor: LIGHT.card,
+    },
     yellow: { backgroundColor: LIGHT.highlights.yellow },
     green: { backgroundColor: LIGHT.highlights.green },
     red: { backgroundColor: LIGHT.highlights.red },
     blue: { backgroundColor: LIGHT.highlights.blue },
-    line: { flexDirection: "row", alignItems: "center" },
-    operator: {
-      ...text(RECEIPT.figure),
-      width: px(RECEIPT.operatorWidth),
-      fontFamily: FONTS.semibold,
-      color: LIGHT.primary,
+    line: {
+      flexDirection: "row",
+      alignItems: "center",
+      columnGap: px(RECEIPT.columnGap),
     },
-    label: { ...smallPrint, flex: 1 },
-    operand: { ...figure, flex: 1 },
-    amount: { fontSize: px(RECEIPT.note.size), color: LIGHT.muted },
+    item: { ...smallPrint, flex: 1, textAlign: "left" },
+    operand: { ...figure, flexShrink: 1 },
     result: {
       ...figure,
-      width: px(page.resultWidth),
-      marginLeft: px(RECEIPT.columnGap),
+      flexBasis: px(page.resultWidth),
       color: LIGHT.muted,
     },
     total: { ...text(RECEIPT.total), fontFamily: FONTS.bold },
     alarming: { color: LIGHT.negative },
-    note: {
-      ...smallPrint,
-      marginLeft: px(RECEIPT.operatorWidth),
-      marginBottom: px(RECEIPT.noteGap),
-    },
+    note: { ...smallPrint, marginBottom: px(RECEIPT.noteGap) },
   });
 };
 

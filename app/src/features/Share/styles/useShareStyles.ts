@@ -16,6 +16,8 @@ export const useShareStyles = createStyleHook(
       borderWidth: 1,
       borderColor: colors.border,
       backgroundColor: colors.page,
+      // Inter would show the x of "9x7" as a multiplication sign.
+      fontVariant: ["no-contextual"],
     },
     choice: {
       minHeight: 44,
@@ -28,12 +30,12 @@ export const useShareStyles = createStyleHook(
     imageCard: { gap: 8, paddingRight: 10 },
     preview: {
       flexGrow: 0,
-      maxHeight: height * (isLandscape ? 0.3 : 0.5),
+      maxHeight: height * (isLandscape ? 0.4 : 0.5),
       borderRadius: 12,
       backgroundColor: LIGHT.shape,
     },
     blankPreview: {
-      height: height * (isLandscape ? 0.3 : 0.5),
+      height: height * (isLandscape ? 0.4 : 0.5),
       justifyContent: "center",
     },
     caption: { paddingHorizontal: 16, paddingBottom: 8, color: colors.muted },

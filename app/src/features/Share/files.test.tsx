@@ -1,0 +1,182 @@
+import { startState } from "@paper-tape/common/tape/state";
+import { linesAfter } from "@paper-tape/common/testing/steps";
+import { fireEvent, screen } from "@testing-library/react-native";
+import { File, Paths } from "expo-file-system";
+import { printToFileAsync } from "expo-print";
+import { shareAsync } from "expo-sharing";
+import { PixelRatio, Share } from "react-native";
+import { captureRef } from "react-native-view-shot";
+
+import { fileName } from "@/device/fileKinds";
+import { writeFile } from "@/device/files";
+import { useEntitlement } from "@/state/entitlement";
+import { createSheet } from "@/state/sheets/library";
+import { launch, press, settle } from "@/testing/phone";
+
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
+jest.mock("expo-print", () => ({ printToFileAsync: jest.fn() }));
+jest.mock("react-native-view-shot", () => ({ captureRef: jest.fn() }));
+
+const HIDDEN = { includeHiddenElements: true };
+
+beforeEach(() => {
+  jest.spyOn(Share, "share").mockReset().mockResolvedValue({});
+  shareAsync.mockReset();
+  captureRef.mockReset().mockResolvedValue(btoa("picture"));
+});
+
+const share = async (way, lines) => {
+  createSheet({ name: "March 50%/50%", state: startState(lines) });
+  await launch();
+  await press("sheet-card");
+  await press("share");
+  await press(`share-${way}`);
+};
+
+const ones = (count, fields) =>
+  linesAfter("1 + ".repeat(count)).map((line) => ({ ...line, ...fields }));
+
+const sharedFile = () => {
+  const [uri, { mimeType, UTI }] = shareAsync.mock.lastCall;
+  const name = decodeURIComponent(uri.split("/").at(-1));
+  const content = Buffer.from(new File(uri).bytesSync()).toString();
+  return { name, mimeType, UTI, content };
+};
+
+const layOutReceipt = async (pixels = 7000) => {
+  const layout = { width: 360, height: pixels / PixelRatio.get() };
+  fireEvent(screen.getByTestId("receipt", HIDDEN), "layout", {
+    nativeEvent: { layout },
+  });
+  await settle();
+};
+
+test("a short text goes to the share sheet as a message", async () => {
+  await share("text", linesAfter("4 + 6 ="));
+  expect(Share.share.mock.lastCall[0].message).toBe(
+    "March 50%/50%\n\n4.00\n+ 6.00 → 10.00\n= 10.00",
+  );
+});
+
+test("a long text is offered as a message or a file", async () => {
+  await share("text", ones(120));
+  await press("text-message");
+  await press("share");
+  await press("share-text");
+  await press("text-file");
+  expect(sharedFile()).toMatchObject({
+    name: "March 50% 50%.txt",
+    mimeType: "text/plain",
+    content: Share.share.mock.lastCall[0].message,
+  });
+});
+
+test("a very long text goes only as a file", async () => {
+  await share("text", ones(250, { comment: "x".repeat(200) }));
+  expect(Share.share).not.toHaveBeenCalled();
+  expect(sharedFile().content).toMatch(/Subtotal 250.00$/);
+});
+
+test("images are drawn in turn, and each is shared under its own name", async () => {
+  await share("image", ones(201));
+  expect(screen.getByText("Drawing image 1 of 2…")).toBeOnTheScreen();
+  expect(screen.getAllByTestId("receipt-row", HIDDEN)).toHaveLength(200);
+  await layOutReceipt();
+  expect(screen.getByText("Brought forward", HIDDEN)).toBeTruthy();
+  await layOutReceipt();
+  expect(screen.queryByTestId("receipt", HIDDEN)).toBeNull();
+  await press("image-share-2");
+  expect(sharedFile()).toEqual({
+    name: "March 50% 50% 2 of 2.png",
+    mimeType: "image/png",
+    UTI: "public.png",
+    content: "picture",
+  });
+});
+
+test("Cancel stops the drawing", async () => {
+  await share("image", ones(201));
+  await layOutReceipt();
+  fireEvent.press(screen.getByText("Cancel"));
+  await settle();
+  expect(screen.queryByTestId("receipt", HIDDEN)).toBeNull();
+  expect(captureRef).toHaveBeenCalledTimes(1);
+});
+
+test("an image that comes out too tall is split, not captured", async () => {
+  await share("image", ones(20));
+  await layOutReceipt(9000);
+  expect(captureRef).not.toHaveBeenCalled();
+  expect(screen.getByText("Drawing image 1 of 2…")).toBeOnTheScreen();
+});
+
+test("a capture that fails can be tried again", async () => {
+  captureRef.mockRejectedValueOnce(new Error("out of memory"));
+  await share("image", ones(2));
+  await layOutReceipt();
+  expect(screen.getByText(/Couldn't draw image/)).toBeOnTheScreen();
+  await press("image-retry");
+  await layOutReceipt();
+  await press("image-share-1");
+  expect(sharedFile().name).toBe("March 50% 50%.png");
+});
+
+test.each(["editable", "pdf", "csv"])("%s needs Pro", async (way) => {
+  await share(way, ones(2));
+  expect(screen.getByTestId("pro-buy")).toBeOnTheScreen();
+  expect(shareAsync).not.toHaveBeenCalled();
+});
+
+describe("with Pro", () => {
+  beforeEach(() => useEntitlement.change({ pro: true }));
+
+  test("CSV goes to the share sheet as a file", async () => {
+    await share("csv", linesAfter("1234567.5 ="));
+    const { name, content } = sharedFile();
+    expect(name).toBe("March 50% 50%.csv");
+    expect(content).toMatch(/^\ufeffindex,.*\r\n2,=,,1234567.50,,\r\n$/s);
+  });
+
+  test("a PDF is printed from the page, and named after the sheet", async () => {
+    printToFileAsync.mockImplementation(async ({ html }) => {
+      const printed = new File(Paths.cache, "print.pdf");
+      printed.write(html);
+      return { uri: printed.uri };
+    });
+    await share("pdf", linesAfter("4 + 6 ="));
+    expect(sharedFile()).toMatchObject({
+      name: "March 50% 50%.pdf",
+      content: expect.stringContaining("10.00"),
+    });
+  });
+
+  test("a share that fails says so", async () => {
+    shareAsync.mockRejectedValue(new Error("no space"));
+    await share("csv", ones(2));
+    expect(screen.getByTestId("notice")).toHaveTextContent(/Couldn't share/);
+  });
+});
+
+test("temporary files go at the next launch", async () => {
+  const file = new File(writeFile("Old", "txt", "4.00").uri);
+  expect(file.exists).toBe(true);
+  await launch();
+  expect(file.exists).toBe(false);
+});
+
+test.each([
+  ["../../etc/passwd", "etc passwd.png"],
+  ['Q1: "rent" [final]?', "Q1 rent final.png"],
+  ["...", "Sheet.png"],
+  ["CON", "Sheet.png"],
+  ["bill\u202egnp.exe", "bill gnp.exe.png"],
+  ["मार्च 🚕", "मार्च 🚕.png"],
+])("a sheet named %j makes the file %j", (title, name) => {
+  expect(fileName(title, "png")).toBe(name);
+});
+
+test("the longest name still fits a file system", () => {
+  const name = fileName(`${"म".repeat(60)} 100 of 100`, "png");
+  expect(name).toMatch(/ 100 of 100.png$/);
+  expect(Buffer.byteLength(name)).toBeLessThan(256);
+});

@@ -1,0 +1,195 @@
+import { DEFAULT_FORMAT } from "@paper-tape/common/format/formatNumber";
+import { linesAfter } from "@paper-tape/common/testing/steps";
+import { act, screen } from "@testing-library/react-native";
+import Constants from "expo-constants";
+import { Linking, Share } from "react-native";
+
+import { relayAddress } from "@/device/relayAddress";
+import { useCards } from "@/state/sheets/cards";
+import { createSheet } from "@/state/sheets/library";
+import { launch, press, resultOfRow, settle, type } from "@/testing/phone";
+
+import { callRelay, FAULTS, network } from "./testing/network";
+
+jest.mock("expo-constants", () => ({
+  __esModule: true,
+  ...jest.requireActual("expo-constants"),
+  default: { executionEnvironment: "bare", expoConfig: {} },
+}));
+
+const OFFLINE = "You're offline — links need a connection.";
+
+/** Lets requests, their retries and what follows from them finish. */
+const answered = async () => {
+  do {
+    await act(() => Promise.allSettled([...network.underWay]));
+    await settle(600);
+  } while (network.underWay.size > 0);
+  await settle();
+};
+
+const pressAndWait = async (testID) => {
+  await press(testID);
+  await answered();
+};
+
+const linkTo = (steps) =>
+  callRelay("POST", "/links", {
+    snapshot: {
+      name: "Flat bills",
+      lines: linesAfter(steps),
+      format: { ...DEFAULT_FORMAT, symbol: "€" },
+    },
+  });
+
+const startFrom = async (url) => {
+  Linking.getInitialURL.mockResolvedValue(url);
+  await launch();
+  await answered();
+};
+
+const follow = async (url) => {
+  const [, listener] = Linking.addEventListener.mock.calls.at(-1);
+  act(() => listener({ url }));
+  await answered();
+};
+
+const openLinkDialog = async () => {
+  await launch();
+  await press("new-sheet");
+  await type("4 + 6 =");
+  await press("share");
+  await pressAndWait("share-link");
+};
+
+const listedNames = () =>
+  Object.values(useCards.getState().cards)
+    .filter(({ kind }) => kind === "normal")
+    .map(({ name }) => name);
+
+beforeEach(() => Linking.getInitialURL.mockResolvedValue(null));
+
+test("a link is made, and goes to the share sheet without a token", async () => {
+  const share = jest.spyOn(Share, "share").mockResolvedValue({});
+  await openLinkDialog();
+  expect(screen.getByText(/uploads a copy of “Untitled”/)).toBeOnTheScreen();
+  expect(network.made.size).toBe(0);
+
+  await pressAndWait("link-create");
+  await press("link-share");
+  expect(share.mock.lastCall[0].message).toBe(
+    `${network.relay.url}/s/${[...network.made][0]}`,
+  );
+  expect(screen.getByText("The link is up to date.")).toBeOnTheScreen();
+});
+
+test("offline, the dialog says so at once, and works once back online", async () => {
+  network.fault = () => FAULTS.offline;
+  await openLinkDialog();
+  expect(screen.getByText(OFFLINE)).toBeOnTheScreen();
+  network.fault = undefined;
+  await pressAndWait("link-create");
+  expect(screen.queryByText(OFFLINE)).toBeNull();
+  expect(screen.getByTestId("link-url")).toBeOnTheScreen();
+});
+
+test("one 5xx is retried without a word, and makes one link", async () => {
+  await openLinkDialog();
+  const faults = [FAULTS.gatewayTimeout];
+  network.fault = ({ method }) => method === "post" && faults.shift();
+  await pressAndWait("link-create");
+  expect(screen.getByTestId("link-url")).toBeOnTheScreen();
+  expect(network.made.size).toBe(1);
+});
+
+test("a cold start opens a link in its sender's format, and Save copy keeps it", async () => {
+  const { linkId } = await linkTo("4 + 6 =");
+  await startFrom(`papertape://shared/${linkId}`);
+  expect(resultOfRow(3)).toHaveTextContent(/€.?10.00/);
+  expect(screen.queryByTestId("key-1")).toBeNull();
+  await press("save-copy");
+  expect(screen.getByTestId("sheet-name")).toHaveTextContent("Flat bills");
+  expect(listedNames()).toEqual(["Flat bills"]);
+});
+
+test("Save copy respects the free limit", async () => {
+  for (const name of "abc") createSheet({ name });
+  await startFrom(`papertape://shared/${(await linkTo("1")).linkId}`);
+  await press("save-copy");
+  expect(screen.getByTestId("pro-buy")).toBeOnTheScreen();
+  expect(listedNames()).toHaveLength(3);
+});
+
+test("a warm start edits with a token, and only reads without one", async () => {
+  const { linkId, editToken } = await linkTo("4 + 6");
+  await launch();
+  await follow(`papertape://shared/${linkId}#edit=${editToken}`);
+  await type("5 =");
+  await pressAndWait("shared-save");
+
+  await follow(`papertape://shared/${linkId}`);
+  expect(screen.queryByTestId("shared-save")).toBeNull();
+  expect(resultOfRow(4)).toHaveTextContent(/€.?15.00/);
+  expect(useCards.getState().cards).toEqual({});
+});
+
+test("a link that is followed again is loaded again", async () => {
+  const link = await linkTo("1");
+  await startFrom(`papertape://shared/${link.linkId}`);
+  await callRelay("DELETE", `/links/${link.linkId}`, link);
+  await follow(`papertape://shared/${link.linkId}`);
+  expect(screen.getByText("This link is no longer shared")).toBeOnTheScreen();
+});
+
+test("a link that can't be loaded offers Retry", async () => {
+  const { linkId } = await linkTo("7");
+  network.fault = () => FAULTS.offline;
+  await startFrom(`papertape://shared/${linkId}`);
+  expect(
+    screen.getByText("Couldn't load shared sheet. Retry."),
+  ).toBeOnTheScreen();
+  expect(screen.getByText(OFFLINE)).toBeOnTheScreen();
+  network.fault = undefined;
+  await pressAndWait("shared-retry");
+  expect(resultOfRow(1)).toHaveTextContent(/7.00/);
+});
+
+test("edits to a link that was stopped can be kept, past the free limit", async () => {
+  for (const name of "abc") createSheet({ name });
+  const link = await linkTo("4 +");
+  await startFrom(`papertape://shared/${link.linkId}#edit=${link.editToken}`);
+  await type("5 =");
+  await callRelay("DELETE", `/links/${link.linkId}`, link);
+  await pressAndWait("shared-save");
+  await pressAndWait("conflict-copy");
+  expect(screen.getByTestId("sheet-name")).toHaveTextContent("Flat bills copy");
+  expect(resultOfRow(3)).toHaveTextContent("9.00");
+  expect(Object.keys(useCards.getState().cards)).toHaveLength(4);
+});
+
+describe("the relay's address", () => {
+  afterEach(() => {
+    globalThis.__DEV__ = true;
+    Constants.expoConfig = {};
+  });
+
+  test("in development is the computer that serves the app", () => {
+    delete process.env.EXPO_PUBLIC_RELAY_URL;
+    Constants.expoConfig = { hostUri: "laptop:8081" };
+    expect(relayAddress()).toBe("http://laptop:3000");
+  });
+
+  test("in a release must be https", () => {
+    globalThis.__DEV__ = false;
+    expect(relayAddress()).toBeUndefined();
+    process.env.EXPO_PUBLIC_RELAY_URL = "https://relay.example";
+    expect(relayAddress()).toBe("https://relay.example");
+  });
+
+  test("when there is none, the dialog says so", async () => {
+    delete process.env.EXPO_PUBLIC_RELAY_URL;
+    await openLinkDialog();
+    expect(screen.getByText(/has no link service/)).toBeOnTheScreen();
+    expect(screen.queryByTestId("link-create")).toBeNull();
+  });
+});

@@ -1,0 +1,311 @@
+import { expect, test } from "@playwright/test";
+
+import {
+  goBack,
+  openNewSheet,
+  ownPro,
+  rename,
+  resultOfRow,
+  row,
+  storeSheets,
+  type,
+} from "./support/app";
+import {
+  createLink,
+  expectAccessible,
+  inApp,
+  shareAs,
+} from "./support/sharing";
+
+const OFFLINE = "You're offline — links need a connection.";
+
+const device = async (browser, options) =>
+  (await browser.newContext(options)).newPage();
+
+const sheetOf = async (page, keys = "12.50 + 3.20 + 4.30 =") => {
+  await openNewSheet(page);
+  await rename(page, "March receipts");
+  await type(page, keys);
+};
+
+const deleteFirstSheet = async (page) => {
+  await goBack(page);
+  await page.getByTestId("sheet-menu").first().click();
+  await page.getByTestId("sheet-delete").click();
+  await page.getByTestId("confirm-delete").click();
+};
+
+const save = async (page) => {
+  await page.getByTestId("shared-save").click();
+  await expect(page.getByText("Saved to the link.")).toBeVisible();
+};
+
+test("one shares, one reads without JavaScript, one saves a copy; then update and stop", async ({
+  page,
+  browser,
+}) => {
+  await sheetOf(page);
+  const url = await createLink(page);
+  expect(url).toMatch(/\/s\/[\w-]{22}$/);
+
+  const reader = await device(browser, { javaScriptEnabled: false });
+  await reader.goto(url);
+  await expect(reader.locator("h1")).toHaveText("March receipts");
+  await expect(reader.locator(".total .result")).toHaveText("20.00");
+
+  const keeper = await device(browser);
+  await keeper.goto(url);
+  await keeper.getByText("Open in browser").click();
+  await expect(resultOfRow(keeper, 4)).toHaveText("20.00");
+  await expect(keeper.getByTestId("key-1")).toHaveCount(0);
+  await keeper.getByTestId("save-copy").click();
+  await type(keeper, "+ 1 =");
+  await expect(resultOfRow(keeper, 7)).toHaveText("21.00");
+  await shareAs(keeper, "link");
+  await expect(keeper.getByTestId("link-create")).toBeVisible();
+
+  await row(page, 2).click();
+  await type(page, "5.20 =");
+  await shareAs(page, "link");
+  await expect(page.getByTestId("link-url")).toHaveText(url);
+  await expect(page.getByTestId("link-status")).toContainText("has changed");
+  await reader.reload();
+  await expect(reader.locator(".total .result")).toHaveText("20.00");
+  await page.getByTestId("link-update").click();
+  await expect(page.getByTestId("link-status")).toContainText("up to date");
+  await reader.reload();
+  await expect(reader.locator(".total .result")).toHaveText("22.00");
+
+  await page.getByTestId("link-stop").click();
+  await expect(page.getByTestId("link-create")).toBeVisible();
+  expect((await reader.reload()).status()).toBe(404);
+  await keeper.goto(inApp(url));
+  await expect(keeper.getByText("no longer shared")).toBeVisible();
+  await goBack(keeper);
+  await expect(keeper.getByTestId("sheet-card")).toContainText("21.00");
+});
+
+test("offline, a link gets the message and the sheet is unchanged", async ({
+  page,
+  context,
+}) => {
+  const stored = () => page.evaluate(() => ({ ...localStorage }));
+  await storeSheets(page, [[{ id: "1", op: "start", operand: "4" }]]);
+  await page.goto("/sheet/0");
+  await expect
+    .poll(async () => Object.keys(await stored()))
+    .toContain("paper-tape/place");
+  const before = await stored();
+
+  await context.setOffline(true);
+  await shareAs(page, "link");
+  await expect(page.getByText(OFFLINE)).toBeVisible();
+  await Promise.all([
+    page.waitForEvent("requestfailed"),
+    page.getByTestId("link-create").click(),
+  ]);
+  await expect(page.getByText(OFFLINE)).toBeVisible();
+  await page.getByTestId("link-close").click();
+  expect(await stored()).toEqual(before);
+  await type(page, "6 =");
+  await expect(resultOfRow(page, 3)).toHaveText("10.00");
+});
+
+test("an upload that is never answered times out, and can be finished after a restart", async ({
+  page,
+}) => {
+  await sheetOf(page);
+  let linkId;
+  await page.route("**/links", async (route) => {
+    ({ linkId } = await (await route.fetch()).json());
+  });
+  await shareAs(page, "link");
+  await page.getByTestId("link-create").click();
+  await expect(page.getByText(OFFLINE)).toBeVisible({ timeout: 30_000 });
+
+  await page.unroute("**/links");
+  await page.reload();
+  await type(page, "5 =");
+  await page.goto(await createLink(page));
+  expect(page.url()).toContain(linkId);
+  await expect(page.locator(".total .result")).toHaveText(["20.00", "5.00"]);
+});
+
+test("a link that the relay has lost is offered anew", async ({
+  page,
+  request,
+}) => {
+  await sheetOf(page);
+  const made = page.waitForResponse("**/links");
+  const url = await createLink(page);
+  const data = await (await made).json();
+  await request.delete(`/links/${data.linkId}`, { data });
+
+  await shareAs(page, "link");
+  await expect(page.getByText("link no longer exists")).toBeVisible();
+  await page.getByTestId("link-create").click();
+  await expect(page.getByTestId("link-status")).toContainText("up to date");
+  await expect(page.getByTestId("link-url")).not.toHaveText(url);
+});
+
+test("deleting a shared sheet stops its link, and waits until it can", async ({
+  page,
+  context,
+  request,
+}) => {
+  await sheetOf(page);
+  const url = await createLink(page);
+  await context.setOffline(true);
+  await deleteFirstSheet(page);
+  await expect(page.getByText(OFFLINE)).toBeVisible();
+  await expectAccessible(page);
+
+  await context.setOffline(false);
+  await page.getByTestId("confirm-delete").click();
+  await expect(page.getByText("No sheets yet")).toBeVisible();
+  expect((await request.get(url)).status()).toBe(404);
+});
+
+test("a shared sheet can be deleted with its link left in place", async ({
+  page,
+  context,
+  request,
+}) => {
+  await sheetOf(page);
+  const url = await createLink(page);
+  await context.setOffline(true);
+  await deleteFirstSheet(page);
+  await page.getByRole("checkbox").click();
+  await page.getByTestId("confirm-delete").click();
+  await expect(page.getByText("No sheets yet")).toBeVisible();
+  expect((await request.get(url)).status()).toBe(200);
+});
+
+test.describe("an editable link", () => {
+  let url;
+  test.beforeEach(async ({ page, context }) => {
+    await ownPro(context);
+    await sheetOf(page, "4 + 6 +");
+    url = inApp(await createLink(page, "editable"));
+  });
+
+  const editor = async (browser, keys, sheets = []) => {
+    const page = await device(browser);
+    await storeSheets(page, sheets);
+    await page.goto(url);
+    await type(page, keys);
+    return page;
+  };
+
+  test("the second to save sees the conflict, and can save a copy past the free limit", async ({
+    browser,
+  }) => {
+    const first = await editor(browser, "1 =");
+    const second = await editor(browser, "2 =", [[], [], []]);
+    await save(first);
+    await second.getByTestId("shared-save").click();
+    await expect(second.getByRole("button", { name: "Reload" })).toBeVisible();
+    await expectAccessible(second);
+    await second.getByRole("button", { name: "Save as copy" }).click();
+    await expect(second.getByTestId("sheet-name")).toHaveText(
+      "March receipts copy",
+    );
+    await expect(resultOfRow(second, 4)).toHaveText("12.00");
+    await goBack(second);
+    await expect(second.getByTestId("sheet-card")).toHaveCount(4);
+    await second.goto(url);
+    await expect(resultOfRow(second, 4)).toHaveText("11.00");
+  });
+
+  test("Reload shows the other version, keeps a copy, and saving goes on", async ({
+    browser,
+  }) => {
+    const first = await editor(browser, "1 =");
+    const second = await editor(browser, "2 =");
+    await save(first);
+    await second.getByTestId("shared-save").click();
+    await second.getByTestId("conflict-reload").click();
+    await expect(resultOfRow(second, 4)).toHaveText("11.00");
+    await type(second, "7 =");
+    await save(second);
+    await goBack(second);
+    await expect(second.getByTestId("sheet-card")).toContainText("12.00");
+  });
+
+  test("unsaved edits survive a restart, and the token reaches no address", async ({
+    browser,
+  }) => {
+    const guest = await editor(browser, "25");
+    const addresses = [];
+    guest.on("request", (request) =>
+      addresses.push(request.url().split("#")[0]),
+    );
+    await guest.waitForFunction(() =>
+      JSON.stringify(localStorage).includes(`typed\\":\\"25`),
+    );
+    await guest.reload();
+    await expect(guest.getByTestId("shared-status")).toHaveText(
+      "Unsaved changes",
+    );
+    await expect(resultOfRow(guest, 3)).toHaveText("35.00");
+    await save(guest);
+    expect(guest.url()).toBe(url);
+    expect(addresses.join()).not.toContain(url.split("=")[1]);
+    await goBack(guest);
+    await expect(guest.getByText("No sheets yet")).toBeVisible();
+  });
+
+  test("the owner loads an editor's changes", async ({ page, browser }) => {
+    await save(await editor(browser, "1 ="));
+    await shareAs(page, "editable");
+    await page.getByTestId("link-load").click();
+    await expect(page.getByTestId("link-status")).toContainText("up to date");
+    await page.getByTestId("link-close").click();
+    await expect(resultOfRow(page, 4)).toHaveText("11.00");
+    await goBack(page);
+    await expect(page.getByTestId("sheet-card")).toHaveCount(1);
+  });
+
+  test("the owner meets a conflict like anyone else", async ({
+    page,
+    browser,
+  }) => {
+    await save(await editor(browser, "1 ="));
+    await type(page, "2 =");
+    await shareAs(page, "link");
+    await page.getByTestId("link-update").click();
+    await page.getByTestId("conflict-copy").click();
+    await expect(page.getByTestId("sheet-name")).toHaveText(
+      "March receipts copy",
+    );
+    await goBack(page);
+    const cards = page.getByTestId("sheet-card");
+    await expect(cards.filter({ hasText: "copy" })).toContainText("12.00");
+    await expect(cards.filter({ hasNotText: "copy" })).toContainText("11.00");
+  });
+
+  for (const colorScheme of ["light", "dark"]) {
+    test(`axe finds no serious fault in ${colorScheme} mode`, async ({
+      page,
+    }) => {
+      await page.emulateMedia({ colorScheme });
+      await page.getByTestId("share").click();
+      await expectAccessible(page);
+      await page.getByTestId("share-editable").click();
+      await expect(page.getByTestId("link-status")).toContainText("up to date");
+      await expectAccessible(page);
+
+      for (const address of [url, url.split("#")[0]]) {
+        await page.goto(address);
+        await expect(row(page, 1)).toBeVisible();
+        await expectAccessible(page);
+      }
+      await page.route("**/links/*", (route) => route.abort());
+      await page.reload();
+      await expect(
+        page.getByText("Couldn't load shared sheet. Retry."),
+      ).toBeVisible();
+      await expectAccessible(page);
+    });
+  }
+});

@@ -134,6 +134,13 @@ test.describe("with Pro", () => {
   }) => {
     const decimal = page.getByTestId("format-decimalSep");
     const group = page.getByTestId("format-groupSep");
+    const symbol = page.getByTestId("format-symbol");
+    await symbol.fill("5");
+    await expect(page.getByTestId("format-note")).toHaveText(
+      "A symbol can't begin or end with a digit or a sign.",
+    );
+    await expect(sample(page)).toHaveText("1,234,567.50");
+    await symbol.fill("");
     for (const [field, text, reason] of [
       [group, "5", "A separator can't be a digit or a sign."],
       [group, ".", "The decimal and group separators must differ."],

@@ -28,7 +28,7 @@ const withSymbol = (digits: string, format: NumberFormat): string => {
   const symbol = fencedOff(format.symbol);
   if (format.symbolPos === "after") return digits + NO_BREAK_SPACE + symbol;
   // "CHF 5" and "Rs. 5" need the gap that "$5" does not.
-  return symbol + (/[a-z.\d]$/i.test(symbol) ? NO_BREAK_SPACE : "") + digits;
+  return symbol + (/[a-z.]$/i.test(symbol) ? NO_BREAK_SPACE : "") + digits;
 };
 
 /** Every typed digit and nothing more: `3`, `1,234.`, a bare sign. */

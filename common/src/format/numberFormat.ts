@@ -19,7 +19,16 @@ export const numberFormatSchema = z
       "The decimal separator can't be blank.",
     ),
     groupSep: separatorSchema,
-    symbol: z.string().max(40, "A symbol is at most 40 characters."),
+    symbol: z
+      .string()
+      .max(40, "A symbol is at most 40 characters.")
+      .refine(
+        (symbol) =>
+          !LOOKS_NUMERIC.test(
+            symbol.trim().slice(0, 1) + symbol.trim().slice(-1),
+          ),
+        "A symbol can't begin or end with a digit or a sign.",
+      ),
     symbolPos: z.enum(["before", "after"]),
     decimals: z.int().min(0).max(6),
   })

@@ -55,7 +55,7 @@ export const useScreenStyles = createStyleHook(
         fontSize: scaled(20),
         color: colors.text,
       },
-      pressed: { opacity: 0.6 },
+      pressed: { borderRadius: 12, backgroundColor: colors.card },
       iconButton: { margin: 0, width: 44, height: 44, borderRadius: 22 },
       card: {
         padding: scaled(12),

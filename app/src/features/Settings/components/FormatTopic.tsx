@@ -5,7 +5,7 @@ import {
 } from "@paper-tape/common/format/numberFormat";
 import { type FC, useState } from "react";
 import { View } from "react-native";
-import { Text, TextInput } from "react-native-paper";
+import { Text } from "react-native-paper";
 
 import { ActionButton } from "@/components/ActionButton";
 import { IconAction } from "@/components/IconAction";
@@ -17,12 +17,10 @@ import { t } from "@/translations/t";
 import { useSettingsStyles } from "../styles/useSettingsStyles";
 import { ProLink } from "./ProLink";
 import { Segments } from "./Segments";
-import { SeparatorFields } from "./SeparatorFields";
+import { FormatFields } from "./FormatFields";
 import { Topic } from "./Topic";
 
 const SAMPLE = "1234567.5";
-/** Enough for any currency, and short enough to leave room for the figures. */
-const SYMBOL_LENGTH = 8;
 
 export const FormatTopic: FC = () => {
   const styles = useSettingsStyles();
@@ -75,23 +73,7 @@ export const FormatTopic: FC = () => {
       />
       {isPro ? (
         <>
-          <SeparatorFields
-            key={resets}
-            format={format}
-            onChange={handleChange}
-          />
-          <TextInput
-            mode="outlined"
-            label={t("settings.format.symbol")}
-            aria-label={t("settings.format.symbol")}
-            value={format.symbol}
-            maxLength={SYMBOL_LENGTH}
-            autoCapitalize="none"
-            autoCorrect={false}
-            onChangeText={(symbol) => handleChange({ symbol })}
-            style={styles.wideInput}
-            testID="format-symbol"
-          />
+          <FormatFields key={resets} format={format} onChange={handleChange} />
           <Segments
             name="symbol"
             label={t("settings.format.symbolPos")}

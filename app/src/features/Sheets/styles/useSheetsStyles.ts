@@ -7,7 +7,7 @@ export const useSheetsStyles = createStyleHook(
     list: { flex: 1 },
     listContent: { paddingTop: 4, paddingBottom: insets.bottom + 96 },
     slot: { paddingHorizontal: 12, paddingBottom: 12 },
-    pressed: { opacity: 0.7 },
+    pressed: { transform: [{ scale: 0.98 }] },
     titleRow: {
       flexDirection: "row",
       alignItems: "center",

@@ -29,7 +29,7 @@ export const SwipeActions: FC<SwipeActionsProps> = ({ onCommand }) => {
       style={({ pressed }) => [
         styles.swipeAction,
         command === "delete" && styles.swipeDelete,
-        pressed && styles.dimmed,
+        pressed && styles.pushed,
       ]}
       testID={`swipe-${command}`}
     >

@@ -17,7 +17,7 @@ export const UpdateButton: FC<UpdateButtonProps> = ({ index }) => {
     <Pressable
       role="button"
       onPress={() => dispatch({ type: "update", index })}
-      style={({ pressed }) => [styles.update, pressed && styles.dimmed]}
+      style={({ pressed }) => [styles.update, pressed && styles.pushed]}
       testID="row-update"
     >
       <Text style={styles.updateLabel}>{t("tape.actions.update")}</Text>

@@ -109,7 +109,7 @@ export const useRowStyles = createStyleHook(
         backgroundColor: colors.primary,
       },
       swipeDelete: { backgroundColor: colors.negative },
-      dimmed: { opacity: 0.8 },
+      pushed: { transform: [{ scale: 0.94 }] },
       swipeLabel: {
         fontFamily: FONTS.semibold,
         fontSize: scaled(10),

@@ -22,7 +22,7 @@ import { useLinkAction } from "./useLinkAction";
 
 export type LinkAction = "create" | "update" | "load" | "stop";
 
-export type OwnLink = {
+type OwnLink = {
   /** Absent until there is a link, and once the relay has lost it. */
   access: LinkAccess | undefined;
   isGone: boolean;

@@ -1,8 +1,7 @@
-import { sha256 } from "@noble/hashes/sha2";
-import { bytesToHex } from "@noble/hashes/utils";
 import type { NumberFormat } from "@paper-tape/common/format/numberFormat";
 import type { Snapshot } from "@paper-tape/common/share/snapshot";
 import { linesOf } from "@paper-tape/common/tape/tape";
+import { hash } from "fast-sha256";
 
 import type { Sheet } from "@/state/sheets/sheet";
 
@@ -33,5 +32,6 @@ export const digestOf = ({ name, format, lines }: Snapshot): string => {
       line.carriedFromLineId,
     ]),
   ];
-  return bytesToHex(sha256(JSON.stringify(content)));
+  const bytes = hash(new TextEncoder().encode(JSON.stringify(content)));
+  return btoa(String.fromCharCode(...bytes));
 };

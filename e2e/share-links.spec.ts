@@ -37,7 +37,7 @@ const deleteFirstSheet = async (page) => {
 
 const save = async (page) => {
   await page.getByTestId("shared-save").click();
-  await expect(page.getByText("Saved to the link.")).toBeVisible();
+  await expect(page.getByText("Saved to the link")).toBeVisible();
 };
 
 test("one shares, one reads without JavaScript, one saves a copy; then update and stop", async ({

@@ -57,8 +57,8 @@ export const share = {
     },
   },
   conflict: {
-    title: "Someone else saved first",
-    hint: "The link has changed since you loaded it. Reload shows their version, and Save as copy opens yours. Either way, your lines are kept as a new sheet.",
+    title: "Edit conflict",
+    hint: "Someone else saved to the link first. You can switch to their version or go on with yours. Either way, your lines are kept as a new sheet.",
     reload: "Reload",
     saveAsCopy: "Save as copy",
     kept: "Your lines are kept in “{{name}}”.",
@@ -73,10 +73,10 @@ export const share = {
     copySaved: "Saved to your sheets.",
     unchanged: "You can edit",
     unsaved: "Unsaved changes",
-    saved: "Saved to the link.",
+    saved: "Saved to the link",
     cannotSave: "Couldn't save to the link",
     draftKept:
-      "Your changes stay on this device, also if you open the link later.",
+      "Your changes are kept on this device, and come back when you open the link again.",
     total_one: "Total",
     total_other: "Last total",
     subtotal_one: "Subtotal",

@@ -8,7 +8,6 @@ import { ActionButton } from "@/components/ActionButton";
 import { Header } from "@/components/Header";
 import { Calculator } from "@/features/Tape/components/Calculator";
 import { HistoryButtons } from "@/features/Tape/components/HistoryButtons";
-import { showNotice } from "@/state/notices";
 import { useNumberFormat } from "@/state/pro";
 import { dispatchToSheet } from "@/state/sheets/actions";
 import type { SheetStore } from "@/state/sheets/sheet";
@@ -46,10 +45,10 @@ export const LinkEditor: FC<LinkEditorProps> = ({
   const save = useLinkAction(draft, async () => {
     const { tape } = draft.getState().state;
     const conflict = await saveToLink(draft, format, access);
-    if (conflict) return conflict;
-    setSavedTape(tape);
-    return void showNotice(t("share.shared.saved"));
+    if (!conflict) setSavedTape(tape);
+    return conflict;
   });
+  const status = hasEdits ? "unsaved" : save.isSuccess ? "saved" : "unchanged";
 
   const dispatch = useCallback(
     (action: TapeAction) => dispatchToSheet(draft, action),
@@ -70,8 +69,12 @@ export const LinkEditor: FC<LinkEditorProps> = ({
         <HistoryButtons />
       </Header>
       <View style={styles.editorBar}>
-        <Text style={styles.editorStatus} testID="shared-status">
-          {t(hasEdits ? "share.shared.unsaved" : "share.shared.unchanged")}
+        <Text
+          aria-live="polite"
+          style={styles.editorStatus}
+          testID="shared-status"
+        >
+          {t(`share.shared.${status}`)}
         </Text>
         <SaveCopyButton name={name} store={draft} mode="text" />
         <ActionButton

@@ -49,7 +49,7 @@ export const useShareStyles = createStyleHook(
       paddingRight: 10,
       paddingBottom: 8,
     },
-    editorStatus: { flexGrow: 1, color: colors.muted },
+    editorStatus: { flex: 1, minWidth: 72, color: colors.muted },
     footer: {
       width: "100%",
       maxWidth: 760,

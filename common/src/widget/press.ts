@@ -1,0 +1,77 @@
+import { type Key, START_REGISTERS } from "../tape/keys";
+import { reduce } from "../tape/reducer";
+import { totalOf } from "../tape/results";
+import { linesOf, sizeOf } from "../tape/tape";
+import {
+  type FoundState,
+  newWidgetState,
+  type Receipt,
+  recordName,
+  settled,
+  tapeStateOf,
+  type WidgetState,
+} from "./state";
+
+/** Even the longest lines then stay under the 2 MB that Android reads back. */
+export const MOST_WAITING_LINES = 15_000;
+
+const lineCountOf = ({ pendingLines, open }: WidgetState): number =>
+  pendingLines.reduce(
+    (sum, { lines }) => sum + lines.length,
+    open.lines.length,
+  );
+
+export const pressKey = (state: WidgetState, key: Key): WidgetState => {
+  const before = tapeStateOf(state);
+  const { state: after, passedLimit } = reduce(
+    before,
+    { type: "key", key },
+    START_REGISTERS,
+  );
+  if (passedLimit) return { ...state, isFull: true };
+
+  const above = sizeOf(before.finished) - state.open.lines.length;
+  const lines = linesOf(after.finished).slice(above);
+  // `=` is not the only key that totals: so do C, and a digit after a percent.
+  const isTotalled = lines.at(-1)?.op === "=";
+  const { draft, pending, isCleared } = after;
+  const next: WidgetState = {
+    ...state,
+    count: state.count + (isTotalled ? 1 : 0),
+    pendingLines: isTotalled
+      ? [...state.pendingLines, { lines }]
+      : state.pendingLines,
+    open: {
+      lines: isTotalled ? [] : lines,
+      draft: draft
+        ? { ...draft, index: isTotalled ? 0 : draft.index - above }
+        : undefined,
+      pending: pending ?? undefined,
+    },
+    total: isTotalled ? totalOf(after.finished) : state.total,
+    isCleared,
+    isFull: undefined,
+  };
+  const isPastLimit = !isTotalled && lineCountOf(next) > MOST_WAITING_LINES;
+  return isPastLimit ? { ...state, isFull: true } : next;
+};
+
+/** The widget's runtime on iOS has no `crypto`, and this is no secret. */
+const newSeries = (): string =>
+  Date.now().toString(36) + Math.random().toString(36).slice(2);
+
+/** The state as the user sees it, once the app's receipt is applied. */
+export const currentState = (
+  { state }: FoundState,
+  receipt: Receipt,
+): WidgetState => settled(state ?? newWidgetState(newSeries()), receipt);
+
+/** What a key leaves to be stored, and under which name. */
+export const recordAfterKey = (
+  found: FoundState,
+  receipt: Receipt,
+  key: Key,
+): { name: string; state: WidgetState } => ({
+  name: recordName(found.unreadable.length),
+  state: pressKey(currentState(found, receipt), key),
+});

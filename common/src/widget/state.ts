@@ -1,0 +1,155 @@
+// The widget and the app can run at the same moment, with no lock between
+// them. So each writes one record, and only reads the other's: the widget its
+// `WidgetState`, the app a `Receipt`.
+
+import type { Line } from "../tape/line";
+import { totalOf } from "../tape/results";
+import type { SavedTape } from "../tape/saved";
+import { startState, type TapeState } from "../tape/state";
+import { ERROR } from "../tape/value";
+
+const FORMAT_VERSION = 1;
+
+/** One calculation. It has a total, unless it is open or was handed over. */
+export type Group = Omit<SavedTape, "isCleared">;
+
+export type WidgetState = {
+  formatVersion: typeof FORMAT_VERSION;
+  /** Random. With a group's number, it makes the group's id. */
+  series: string;
+  /** The number of the latest group to leave the keypad. The first is 1. */
+  count: number;
+  /** The groups that wait for the app. The last one has the number `count`. */
+  pendingLines: Group[];
+  open: Group;
+  /** The latest total, which shows and is carried unless C has cleared it. */
+  total?: string;
+  isCleared?: boolean;
+  /** Whether the last key was refused for lack of room. */
+  isFull?: boolean;
+};
+
+export type Receipt = {
+  series: string;
+  /** Groups up to this number are stored on a sheet. */
+  stored: number;
+  /** The group that the display was tapped for, while it was open. */
+  claimed: number;
+};
+
+export const NO_RECEIPT: Receipt = { series: "", stored: 0, claimed: 0 };
+
+const NO_GROUP: Group = { lines: [] };
+
+export const newWidgetState = (series: string): WidgetState => ({
+  formatVersion: FORMAT_VERSION,
+  series,
+  count: 0,
+  pendingLines: [],
+  open: NO_GROUP,
+});
+
+export const hasOpenCalculation = ({ open }: WidgetState): boolean =>
+  open.lines.length > 0 || open.draft !== undefined;
+
+/** The number of the first group that waits. */
+export const firstPending = (state: WidgetState): number =>
+  state.count - state.pendingLines.length + 1;
+
+export const receiptFor = (
+  { series }: WidgetState,
+  receipt: Receipt,
+): Receipt => (receipt.series === series ? receipt : { ...NO_RECEIPT, series });
+
+/** Moves a claimed calculation off the keypad, and forgets stored groups. */
+export const settled = (given: WidgetState, receipt: Receipt): WidgetState => {
+  const { stored, claimed } = receiptFor(given, receipt);
+  const blank = newWidgetState(given.series);
+  // Numbers that the app has seen are never given out again.
+  if (stored > given.count)
+    return settled({ ...blank, count: stored }, receipt);
+
+  const pendingLines = [...given.pendingLines, given.open];
+  const state =
+    claimed === given.count + 1
+      ? { ...blank, count: claimed, pendingLines }
+      : given;
+  const storedCount = stored - firstPending(state) + 1;
+  return storedCount > 0
+    ? {
+        ...state,
+        pendingLines: state.pendingLines.slice(storedCount),
+        isFull: undefined,
+      }
+    : state;
+};
+
+/** The shortest group with this total, to stand in for the one that left. */
+const linesWithTotal = (total: string): Line[] => [
+  { id: "start", op: "start", operand: total === ERROR ? "0" : total },
+  { id: "divide", op: "÷", operand: total === ERROR ? "0" : "1" },
+  { id: "total", op: "=", operand: "0" },
+];
+
+/** What the reducer works on: the last total, then the open calculation. */
+export const tapeStateOf = (state: WidgetState): TapeState => {
+  const { open, total, isCleared } = state;
+  const above = total === undefined ? [] : linesWithTotal(total);
+  const { lines, draft, pending } = open;
+  return startState([...above, ...lines], {
+    pending,
+    isCleared,
+    draft: draft && { ...draft, index: draft.index + above.length },
+  });
+};
+
+/**
+ * Checks what the widget relies on. The app checks each group's lines before
+ * it merges them, which keeps zod out of the widget's bundle.
+ */
+const decode = (text: string): WidgetState | undefined => {
+  try {
+    const state = JSON.parse(text) as WidgetState;
+    const isSound =
+      state.formatVersion === FORMAT_VERSION &&
+      typeof state.series === "string" &&
+      Number.isSafeInteger(state.count) &&
+      firstPending(state) > 0 &&
+      [...state.pendingLines, state.open].every((group) =>
+        Array.isArray(group.lines),
+      );
+    if (!isSound) return undefined;
+    // Throws if a figure on the keypad is no number.
+    totalOf(tapeStateOf(state).tape);
+    return state;
+  } catch {
+    return undefined;
+  }
+};
+
+export type FoundState = {
+  /** Undefined before the first key. */
+  state: WidgetState | undefined;
+  /** The records before it, which can't be read and are never written over. */
+  unreadable: string[];
+};
+
+/** The widget's nth record is stored under this name. */
+export const recordName = (nth: number): string => `state${"+".repeat(nth)}`;
+
+/** The latest of the widget's records, if it can be read. */
+export const findState = (records: readonly string[]): FoundState => {
+  const state = decode(records.at(-1) ?? "");
+  return { state, unreadable: records.slice(0, state ? -1 : undefined) };
+};
+
+/** On iOS the records are the widget's props. */
+export const findStateInProps = (
+  props: Record<string, unknown>,
+): FoundState => {
+  const records: string[] = [];
+  while (recordName(records.length) in props) {
+    records.push(String(props[recordName(records.length)]));
+  }
+  return findState(records);
+};

@@ -1,0 +1,109 @@
+import fc from "fast-check";
+
+import { DEFAULT_FORMAT } from "../format/formatNumber";
+import { readoutOf } from "../share/screen";
+import { MAIN_KEYS } from "../tape/keypad";
+import { START_REGISTERS } from "../tape/keys";
+import { LIMITS } from "../tape/limits";
+import { reduce } from "../tape/reducer";
+import { savedTapeSchema, saveTape } from "../tape/saved";
+import { startState } from "../tape/state";
+import { indexOfId, linesOf } from "../tape/tape";
+import { resultRows } from "../testing/steps";
+import { mergeGroups } from "./merge";
+import { MOST_WAITING_LINES, pressKey } from "./press";
+import { findState, newWidgetState, settled, tapeStateOf } from "./state";
+
+const keys = fc.array(
+  fc.oneof(
+    fc.constantFrom(...MAIN_KEYS.flat()),
+    fc.constantFrom("0", "5", "equals", "divide", "back"),
+  ),
+  { maxLength: 60, size: "max" },
+);
+
+const inApp = (state, key) =>
+  reduce(state, { type: "key", key }, START_REGISTERS).state;
+const onWidget = (state, key) =>
+  findState([JSON.stringify(pressKey(state, key))]).state;
+const readout = (state) => readoutOf(state, DEFAULT_FORMAT);
+
+/** The tape without its ids, which differ. */
+const contentOf = (state) => ({
+  rows: resultRows(state),
+  lines: linesOf(state.tape).map(({ id, carriedFromLineId, ...line }) => ({
+    ...line,
+    source: carriedFromLineId && indexOfId(state.tape, carriedFromLineId),
+  })),
+});
+
+test("the widget's display is the app's, after every key", () => {
+  fc.assert(
+    fc.property(keys, (pressed) => {
+      let app = startState();
+      let widget = newWidgetState("series");
+      for (const key of pressed) {
+        app = inApp(app, key);
+        widget = onWidget(widget, key);
+        expect(readout(tapeStateOf(widget))).toEqual(readout(app));
+      }
+    }),
+    { seed: 5, numRuns: 400 },
+  );
+});
+
+test("what is handed over goes on as if it had been typed in the app", () => {
+  fc.assert(
+    fc.property(keys, keys, (first, second) => {
+      const widget = first.reduce(onWidget, newWidgetState("series"));
+      fc.pre(widget.open.lines.length > 0 || widget.open.draft !== undefined);
+      const groups = [...widget.pendingLines, widget.open];
+      for (const group of groups) savedTapeSchema.parse(group);
+
+      const { state } = mergeGroups(startState(), groups);
+      const typed = first.reduce(inApp, startState());
+      savedTapeSchema.parse(saveTape(state));
+      expect(contentOf(state)).toEqual(contentOf(typed));
+      const rest = ["7", "equals", ...second];
+      expect(contentOf(rest.reduce(inApp, state))).toEqual(
+        contentOf(rest.reduce(inApp, typed)),
+      );
+    }),
+    { seed: 5, numRuns: 400 },
+  );
+});
+
+const longestLines = (count) =>
+  Array.from({ length: count }, (_, index) => ({
+    id: String(index + 1),
+    op: index === 0 ? "start" : "−",
+    operand: "-123456789012345.123456789012",
+    fn: "percent",
+  }));
+
+test("a full widget refuses more lines, but not the =, until the app has stored some", () => {
+  const half = longestLines(MOST_WAITING_LINES / 2);
+  const full = {
+    ...newWidgetState("series"),
+    count: 1,
+    pendingLines: [{ lines: half }],
+    open: { lines: half, pending: "+" },
+  };
+  const refused = ["5", "plus"].reduce(pressKey, full);
+  expect(refused.isFull).toBe(true);
+  expect(Buffer.byteLength(JSON.stringify(refused))).toBeLessThan(LIMITS.bytes);
+  expect(pressKey(refused, "equals").pendingLines).toHaveLength(2);
+
+  const freed = settled(refused, { series: "series", stored: 1, claimed: 0 });
+  expect(pressKey(freed, "plus").open.lines).toHaveLength(half.length + 1);
+});
+
+test("a widget past its limit takes no further total", () => {
+  const over = {
+    ...newWidgetState("series"),
+    count: 1,
+    pendingLines: [{ lines: longestLines(MOST_WAITING_LINES + 1) }],
+  };
+  const after = ["5", "equals"].reduce(pressKey, over);
+  expect(after.pendingLines).toHaveLength(1);
+});

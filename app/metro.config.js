@@ -1,5 +1,7 @@
 const { getDefaultConfig } = require("expo/metro-config");
 
+const addLayoutToMetro = require("./plugins/addLayoutToMetro");
+
 const config = getDefaultConfig(__dirname);
 
 // EXPO_PUBLIC_ values are inlined into cached modules. Without this a release
@@ -9,5 +11,7 @@ config.cacheVersion = JSON.stringify(
     .filter(([name]) => name.startsWith("EXPO_PUBLIC_"))
     .sort(),
 );
+
+addLayoutToMetro(config);
 
 module.exports = config;

@@ -8,4 +8,9 @@ export const STORAGE_KEYS = {
   sheet: "paper-tape/sheet/",
   /** A sheet's entry in the list's index, followed by its id. */
   card: "paper-tape/card/",
+  /** Android's widget state, followed by the record's name. */
+  widget: "paper-tape/widget/",
+  widgetReceipt: "paper-tape/widget-receipt",
+  /** What the widget held that could not be merged, followed by its name. */
+  widgetUnreadable: "paper-tape/widget-unreadable/",
 } as const;

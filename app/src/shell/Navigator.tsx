@@ -8,6 +8,7 @@ import { StyleSheet, View } from "react-native";
 import { navigationThemeOf } from "@/context/libraryThemes";
 import { useLook } from "@/context/ThemeContext";
 import { usePurchaseWatcher } from "@/features/Pro/hooks/usePurchaseWatcher";
+import { useWidgetSync } from "@/features/Widget/hooks/useWidgetSync";
 import { useOverlays } from "@/state/overlays";
 import { t } from "@/translations/t";
 
@@ -25,6 +26,7 @@ export const Navigator: FC<NavigatorProps> = ({ resumed }) => {
   const isCovered = useOverlays((state) => state.count > 0);
 
   useLifecycle();
+  useWidgetSync();
   usePurchaseWatcher();
 
   const navigation = useMemo(

@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { ProScreen } from "@/features/Pro/screens/ProScreen";
 import { SettingsScreen } from "@/features/Settings/screens/SettingsScreen";
 import { SharedScreen } from "@/features/Share/screens/SharedScreen";
+import { WidgetScreen } from "@/features/Widget/screens/WidgetScreen";
 
 import { SheetsRoute, TapeRoute } from "./routes";
 
@@ -28,6 +29,11 @@ export const screens = createNativeStackNavigator({
     },
     Pro: { screen: ProScreen, linking: "pro" },
     Settings: { screen: SettingsScreen, linking: "settings" },
+    Widget: {
+      screen: WidgetScreen,
+      linking: "widget/open",
+      options: { animation: "none" },
+    },
   },
 });
 

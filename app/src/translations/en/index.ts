@@ -4,5 +4,6 @@ import { settings } from "./settings";
 import { share } from "./share";
 import { sheets } from "./sheets";
 import { tape } from "./tape";
+import { widget } from "./widget";
 
-export const en = { general, pro, settings, share, sheets, tape } as const;
+export const en = { general, pro, settings, share, sheets, tape, widget } as const;

@@ -1,0 +1,53 @@
+import { useEffect } from "react";
+import { AppState } from "react-native";
+
+import { useEntitlement } from "@/state/entitlement";
+import { showNotice } from "@/state/notices";
+import { useSettings } from "@/state/settings";
+import { useWriteStatus } from "@/state/writeQueue";
+import { t } from "@/translations/t";
+
+import { host } from "../services/host";
+import { currentLook } from "../services/look";
+import { redrawWidget, syncWidget } from "../services/sync";
+
+const showFailure = (): void =>
+  showNotice(`${t("widget.failed")}. ${t("widget.failedHint")}`);
+
+const sync = (): void => void syncWidget().catch(showFailure);
+
+/** Merges the widget's totals on launch and on return, and keeps its look. */
+export const useWidgetSync = (): void => {
+  useEffect(() => {
+    if (!host) return undefined;
+
+    let shownLook = JSON.stringify(currentLook());
+    const handleSettings = (): void => {
+      const look = JSON.stringify(currentLook());
+      if (look !== shownLook) redrawWidget().catch(showFailure);
+      shownLook = look;
+    };
+    // Android can deliver a key after the app has come to the front.
+    const handleKey = (): void => {
+      if (AppState.currentState === "active") sync();
+    };
+
+    sync();
+    const appState = AppState.addEventListener("change", (status) => {
+      if (status === "active") sync();
+    });
+    const stops = [
+      useSettings.subscribe(handleSettings),
+      useEntitlement.subscribe(handleSettings),
+      // A merge that could not be saved ends once the storage works again.
+      useWriteStatus.subscribe((now, before) => {
+        if (before.hasFailed && !now.hasFailed) sync();
+      }),
+      host.watchKeys?.(handleKey),
+    ];
+    return () => {
+      appState.remove();
+      for (const stop of stops) stop?.();
+    };
+  }, []);
+};

@@ -1,0 +1,131 @@
+import { savedTapeSchema } from "@paper-tape/common/tape/saved";
+import {
+  firstPending,
+  type Group,
+  hasOpenCalculation,
+  type Receipt,
+  receiptFor,
+  recordName,
+  settled,
+  type WidgetState,
+} from "@paper-tape/common/widget/state";
+
+import { storage } from "@/device/storage";
+import { STORAGE_KEYS } from "@/device/storageKeys";
+import { showNotice } from "@/state/notices";
+import { loadedSheet } from "@/state/sheets/library";
+import { flushWrites } from "@/state/writeQueue";
+import { t } from "@/translations/t";
+
+import { host } from "./host";
+import { createQueue } from "./queue";
+import { readReceipt, writeReceipt } from "./receipt";
+import type { WidgetHost } from "./widgetHost";
+import {
+  createWidgetSheet,
+  groupId,
+  latestMerged,
+  loadWidgetSheets,
+  mergeIntoSheet,
+  retireSheet,
+} from "./widgetSheet";
+
+const inOrder = createQueue();
+
+/** Keeps what can't be merged, and says so the first time. */
+const keepAside = async (name: string, text: string): Promise<void> => {
+  const key = STORAGE_KEYS.widgetUnreadable + name;
+  if ((await storage.getItem(key)) !== null) return;
+  await storage.setItem(key, text);
+  showNotice(t("widget.unreadable"));
+};
+
+/** A damaged group would make the whole sheet unreadable: it merges as empty. */
+const checkedGroups = async (state: WidgetState): Promise<Group[]> => {
+  const groups: Group[] = [];
+  for (const group of state.pendingLines) {
+    const { data } = savedTapeSchema.safeParse(group);
+    if (!data) {
+      const id = groupId(state.series, firstPending(state) + groups.length);
+      await keepAside(id, JSON.stringify(group));
+    }
+    groups.push(data ?? { lines: [] });
+  }
+  return groups;
+};
+
+/** The widget hears of a receipt only once a restart would bring it back. */
+const send = async (widget: WidgetHost, receipt: Receipt): Promise<Receipt> => {
+  await writeReceipt(receipt);
+  await widget.show(receipt);
+  return receipt;
+};
+
+/** Stores the waiting groups on the Widget sheet, and then tells the widget. */
+const merge = async (
+  widget: WidgetHost,
+  found: WidgetState,
+  receipt: Receipt,
+): Promise<void> => {
+  const state = settled(found, receipt);
+  if (state.pendingLines.length === 0) return;
+
+  const { series } = state;
+  const groups = await checkedGroups(state);
+  const sheets = await loadWidgetSheets();
+  const sheet = sheets[0] ?? createWidgetSheet();
+  const before = firstPending(state) - 1;
+  // A merge that was cut off before its receipt has left its mark on the sheet.
+  const latest = (): number =>
+    Math.max(
+      before,
+      ...[sheet, ...sheets].map((each) => latestMerged(each, series)),
+    );
+  const after = latest();
+  mergeIntoSheet(sheet, groups.slice(after - before), { series, after });
+  const stored = latest();
+
+  // A write that failed is shown and retried by the queue.
+  if (!(await flushWrites()) || !loadedSheet(sheet.getState().id)) return;
+  const next = await send(widget, { ...receipt, stored });
+  if (stored >= state.count) return;
+
+  if (!sheet.getState().state.tape) throw new Error("A group fits no sheet");
+  retireSheet(sheet);
+  await merge(widget, found, next);
+};
+
+const sync = async (widget: WidgetHost, isClaiming: boolean): Promise<void> => {
+  // A claim that was cut off must hold before the calculation is read.
+  const lastReceipt = await readReceipt();
+  await widget.show(lastReceipt);
+  const { state, unreadable } = await widget.read();
+  for (const [nth, text] of unreadable.entries()) {
+    await keepAside(recordName(nth), text);
+  }
+  if (!state) return;
+
+  const receipt = receiptFor(state, lastReceipt);
+  const current = settled(state, receipt);
+  if (!isClaiming || !hasOpenCalculation(current)) {
+    return merge(widget, state, receipt);
+  }
+  // Keys may land until the claim holds, so the state is read again after it.
+  await writeReceipt({ ...receipt, claimed: current.count + 1 });
+  await sync(widget, false);
+};
+
+/** Moves the widget's totals to the Widget sheet. Safe to run at any time. */
+export const syncWidget = (): Promise<void> =>
+  inOrder(async () => host && sync(host, false));
+
+export const redrawWidget = (): Promise<void> =>
+  inOrder(async () => host?.show(await readReceipt()));
+
+/** Also takes the open calculation. Gives the Widget sheet's id, if any. */
+export const takeOverFromWidget = (): Promise<string | undefined> =>
+  inOrder(async () => {
+    if (host) await sync(host, true);
+    const [sheet] = await loadWidgetSheets();
+    return sheet?.getState().id;
+  });

@@ -3,6 +3,7 @@ import {
   isAlarmingResult,
 } from "@paper-tape/common/format/formatNumber";
 import type { ReadAnswer } from "@paper-tape/common/share/api";
+import { undirected } from "@paper-tape/common/share/htmlRows";
 import { hasOpenGroup } from "@paper-tape/common/tape/groups";
 import { totalOf } from "@paper-tape/common/tape/results";
 import { startState } from "@paper-tape/common/tape/state";
@@ -15,7 +16,7 @@ import { Header } from "@/components/Header";
 import { Calculator } from "@/features/Tape/components/Calculator";
 import { t } from "@/translations/t";
 
-import { dateText, figureText } from "../services/wording";
+import { dateText } from "../services/wording";
 import { useShareStyles } from "../styles/useShareStyles";
 import { SaveCopyButton } from "./SaveCopyButton";
 
@@ -64,7 +65,7 @@ export const LinkViewer: FC<LinkViewerProps> = ({ link }) => {
             ]}
             testID="subtotal"
           >
-            {figureText(total, format)}
+            {undirected(total)}
           </Text>
         </View>
       </View>

@@ -11,9 +11,7 @@ import { PixelRatio, StyleSheet } from "react-native";
 import { Receipt } from "./Receipt";
 
 const textOf = (node) =>
-  typeof node === "string"
-    ? node.replaceAll("\u200e", "")
-    : node.children.map(textOf).join("");
+  typeof node === "string" ? node : node.children.map(textOf).join("");
 
 const textsOf = (testID) => screen.queryAllByTestId(testID).map(textOf);
 

@@ -49,13 +49,7 @@ export const Receipt = memo(function Receipt(props: ReceiptProps) {
           </View>
         </View>
         {page.rows.map((row, key) => (
-          <ReceiptRow
-            key={key}
-            row={row}
-            columns={page}
-            format={format}
-            styles={styles}
-          />
+          <ReceiptRow key={key} row={row} columns={page} styles={styles} />
         ))}
         {page.rows.length === 0 && (
           <PrintedText style={[styles.smallPrint, styles.row]}>

@@ -1,4 +1,4 @@
-import type { NumberFormat } from "@paper-tape/common/format/numberFormat";
+import { undirected } from "@paper-tape/common/share/htmlRows";
 import {
   isCommentBeside,
   isTotalRow,
@@ -8,7 +8,6 @@ import type { DisplayRow } from "@paper-tape/common/share/rows";
 import type { FC } from "react";
 import { Text, type TextProps, View } from "react-native";
 
-import { figureText } from "../services/wording";
 import type { ReceiptStyles } from "../styles/receiptStyles";
 
 /** An image is the same whatever text size its sender reads at. */
@@ -19,16 +18,10 @@ export const PrintedText: FC<TextProps> = (props) => (
 type ReceiptRowProps = {
   row: DisplayRow;
   columns: ReceiptColumns;
-  format: NumberFormat;
   styles: ReceiptStyles;
 };
 
-export const ReceiptRow: FC<ReceiptRowProps> = ({
-  row,
-  columns,
-  format,
-  styles,
-}) => {
+export const ReceiptRow: FC<ReceiptRowProps> = ({ row, columns, styles }) => {
   const isBeside = isCommentBeside(row, columns);
 
   return (
@@ -47,10 +40,10 @@ export const ReceiptRow: FC<ReceiptRowProps> = ({
         </PrintedText>
         <PrintedText style={styles.operand} testID="receipt-operand">
           <Text style={styles.accent}>{row.operator}</Text>
-          {row.operand !== "" && ` ${figureText(row.operand, format)}`}
+          {row.operand !== "" && ` ${undirected(row.operand)}`}
           {row.amount !== "" && (
             <Text style={styles.smallPrint}>
-              {` (${figureText(row.amount, format)})`}
+              {` (${undirected(row.amount)})`}
             </Text>
           )}
         </PrintedText>
@@ -62,7 +55,7 @@ export const ReceiptRow: FC<ReceiptRowProps> = ({
           ]}
           testID="receipt-result"
         >
-          {figureText(row.result, format)}
+          {undirected(row.result)}
         </PrintedText>
       </View>
       {row.reason !== "" && (

@@ -95,3 +95,11 @@ test("an upload that is cut off midway does no harm", async () => {
   expect(await relay.stop()).toBe(0);
   expect(relay.output()).not.toContain("Failed");
 });
+
+test("a web app on another origin may ask whether the relay is up", async () => {
+  const relay = await startRelay();
+  const { headers } = await relay.get("/health", {
+    Origin: "http://localhost:1",
+  });
+  expect(headers.get("Access-Control-Allow-Origin")).toBe("*");
+});

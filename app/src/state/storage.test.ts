@@ -146,28 +146,22 @@ test("what the first format stored opens whole", async () => {
   for (const [key, text] of Object.entries(firstFormat))
     disk.records.set(key, text);
   const app = await restart();
-  const stored = JSON.parse(firstFormat[`${SHEET}march`]);
-  const { state, id, ...fields } = (await app.loadSheet("march")).getState();
-  const { formatVersion, ...settings } = JSON.parse(
-    firstFormat["paper-tape/settings"],
-  );
+  const small = {
+    settings: app.useSettings,
+    memory: app.useMemory,
+    entitlement: app.useEntitlement,
+  };
 
-  expect({
-    ...fields,
-    formatVersion,
-    revision: 3,
-    tape: saveTape(state),
-  }).toEqual(stored);
-  expect(resultRows(state).map(([, result]) => result)).toEqual([
-    "12.5",
-    "15.7",
-    "18.683",
-    "18.683",
-    "18.683",
-    "74.732",
-    "77.232",
-  ]);
-  expect(listed(app)).toEqual(["März 🧾 77.232"]);
-  expect(app.useSettings.getState()).toEqual(settings);
-  expect(app.useMemory.getState().value).toBe("-4.25");
+  const opened = async (key) => {
+    if (!key.startsWith(SHEET)) return small[key.split("/")[1]].getState();
+    const { state, id, ...fields } = (
+      await app.loadSheet(key.slice(SHEET.length))
+    ).getState();
+    return { ...fields, tape: saveTape(state) };
+  };
+  for (const [key, text] of Object.entries(firstFormat)) {
+    const { formatVersion, revision, ...stored } = JSON.parse(text);
+    expect(await opened(key)).toEqual(stored);
+  }
+  expect(listed(app)).toEqual(["März 🧾 77.232", "Shared 10", "Theirs 10"]);
 });

@@ -15,6 +15,7 @@ const startProcess = () => {
   let modules;
   jest.isolateModules(() => {
     modules = {
+      ...require("@/state/entitlement"),
       ...require("@/state/load"),
       ...require("@/state/memory"),
       ...require("@/state/notices"),

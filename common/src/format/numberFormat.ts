@@ -1,5 +1,7 @@
 import { z } from "zod";
 
+import { undirected } from "./direction";
+
 /** Anything that a reader could take for part of the number or its sign. */
 const LOOKS_NUMERIC = /[\p{N}+\-−]/u;
 
@@ -9,6 +11,10 @@ const separatorSchema = z
   .refine(
     (separator) => !LOOKS_NUMERIC.test(separator),
     "A separator can't be a digit or a sign.",
+  )
+  .refine(
+    (separator) => separator === undirected(separator),
+    "A separator can't change the direction of text.",
   );
 
 export const numberFormatSchema = z

@@ -2,6 +2,7 @@ import { load } from "cheerio";
 import fc from "fast-check";
 
 import { DEFAULT_FORMAT, formatResult } from "../format/formatNumber";
+import { numberFormatSchema } from "../format/numberFormat";
 import { resultAt, stepsOf } from "../tape/results";
 import { tapeOf } from "../tape/tape";
 import { rowsOnPage } from "../testing/page";
@@ -85,7 +86,10 @@ test("the page for a PDF has no buttons and no script", () => {
 });
 
 test("a symbol or separator can't turn the digits round", () => {
-  const format = { ...DEFAULT_FORMAT, symbol: "\u202e$", groupSep: "\u2067" };
+  const format = { ...DEFAULT_FORMAT, symbol: "\u202e$\u2067", groupSep: "" };
+  expect(
+    numberFormatSchema.safeParse({ ...format, groupSep: "\u2067" }).success,
+  ).toBe(false);
   const html = htmlOf(linesAfter("1234"), { format });
   expect(html).not.toMatch(/[\u202e\u2067]/);
   expect(rowsOnPage(html)[0].result).toBe("$1234.00");

@@ -1,12 +1,11 @@
 import { format as formatDate } from "date-fns/format";
 
 import type { NumberFormat } from "../format/numberFormat";
-import { hasOpenGroup } from "../tape/groups";
 import { sizeOf, type Tape } from "../tape/tape";
-import { figureHtml, rowHtml, textHtml, undirected } from "./htmlRows";
+import { figureHtml, rowHtml, textHtml } from "./htmlRows";
 import { PAGE_STYLE, RESULT_WIDTHS } from "./htmlStyle";
 import { type DisplayRow, displayRows } from "./rows";
-import { SUBTOTAL } from "./wording";
+import { labelOfLastResult } from "./wording";
 
 export type SheetPage = {
   name: string;
@@ -61,12 +60,6 @@ const resultWidth = (rows: DisplayRow[]): number | undefined => {
   );
 };
 
-/** With several calculations, "Total" would pass for the sum of them all. */
-const labelOfLastResult = (tape: Tape): string => {
-  const label = hasOpenGroup(tape) ? SUBTOTAL : "Total";
-  return tape?.starts === 1 ? label : `Last ${label.toLowerCase()}`;
-};
-
 /** The page around rows that are already drawn: the relay draws in slices. */
 export const pageAround = (
   page: SheetPage,
@@ -79,7 +72,7 @@ export const pageAround = (
   const isLong = rows.length > ROWS_IN_VIEW;
   const lastLabel = labelOfLastResult(tape);
   const description = last
-    ? `${lastLabel} ${undirected(last.result)} · ${count}`
+    ? `${lastLabel} ${last.result} · ${count}`
     : "An empty sheet";
   const summary =
     last && isLong

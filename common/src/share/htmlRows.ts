@@ -1,9 +1,8 @@
 import escapeHtml from "escape-html";
 
+import { undirected } from "../format/direction";
 import type { NumberFormat } from "../format/numberFormat";
 import type { DisplayRow } from "./rows";
-
-const DIRECTION_CONTROLS = /[\u202a-\u202e\u2066-\u2069]/g;
 
 // No `u` flag: Babel's rewrite of it eats the character before a lone surrogate.
 const PAIR_OR_STRAY = /[\ud800-\udbff][\udc00-\udfff]|[\0\ud800-\udfff]/g;
@@ -14,13 +13,8 @@ export const textHtml = (text: string): string =>
     found.length === 2 ? found : "\ufffd",
   );
 
-/** Without the controls that could show the digits after them backwards. */
-export const undirected = (text: string): string =>
-  text.replace(DIRECTION_CONTROLS, "");
-
 /** Figures are forced left to right; only the symbol keeps its own direction. */
-export const figureHtml = (figure: string, format: NumberFormat): string => {
-  const text = undirected(figure);
+export const figureHtml = (text: string, format: NumberFormat): string => {
   const symbol = undirected(format.symbol);
   const at = symbol ? text.indexOf(symbol) : -1;
   if (at < 0) return textHtml(text);

@@ -1,3 +1,5 @@
+import { hasOpenGroup } from "../tape/groups";
+import type { Tape } from "../tape/tape";
 import type { Fault } from "../tape/value";
 
 /** Words that a tape carries wherever it goes: screen, text, image, page. */
@@ -14,3 +16,9 @@ export const SUBTOTAL = "Subtotal";
 
 export const itemCountLabel = (count: number): string =>
   count === 1 ? "1 item" : `${count} items`;
+
+/** With several calculations, "Total" would pass for the sum of them all. */
+export const labelOfLastResult = (tape: Tape): string => {
+  const label = hasOpenGroup(tape) ? SUBTOTAL : "Total";
+  return (tape?.starts ?? 1) === 1 ? label : `Last ${label.toLowerCase()}`;
+};

@@ -6,4 +6,12 @@ import { sheets } from "./sheets";
 import { tape } from "./tape";
 import { widget } from "./widget";
 
-export const en = { general, pro, settings, share, sheets, tape, widget } as const;
+export const en = {
+  general,
+  pro,
+  settings,
+  share,
+  sheets,
+  tape,
+  widget,
+} as const;

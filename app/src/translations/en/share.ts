@@ -77,10 +77,6 @@ export const share = {
     cannotSave: "Couldn't save to the link",
     draftKept:
       "Your changes are kept on this device, and come back when you open the link again.",
-    total_one: "Total",
-    total_other: "Last total",
-    subtotal_one: "Subtotal",
-    subtotal_other: "Last subtotal",
     keepHint: "Save as copy keeps your lines as a new sheet.",
   },
   problems: {

@@ -3,8 +3,7 @@ import {
   isAlarmingResult,
 } from "@paper-tape/common/format/formatNumber";
 import type { ReadAnswer } from "@paper-tape/common/share/api";
-import { undirected } from "@paper-tape/common/share/htmlRows";
-import { hasOpenGroup } from "@paper-tape/common/tape/groups";
+import { labelOfLastResult } from "@paper-tape/common/share/wording";
 import { totalOf } from "@paper-tape/common/tape/results";
 import { startState } from "@paper-tape/common/tape/state";
 import { type FC, useMemo } from "react";
@@ -34,7 +33,6 @@ export const LinkViewer: FC<LinkViewerProps> = ({ link }) => {
 
   const { tape } = store.getState().state;
   const total = formatResult(totalOf(tape), format);
-  const label = hasOpenGroup(tape) ? "subtotal" : "total";
 
   return (
     <>
@@ -55,9 +53,7 @@ export const LinkViewer: FC<LinkViewerProps> = ({ link }) => {
       <View style={styles.footer}>
         <SaveCopyButton name={name} store={store} mode="contained" />
         <View accessible style={styles.summary}>
-          <Text style={styles.summaryLabel}>
-            {t(`share.shared.${label}`, { count: tape?.starts ?? 1 })}
-          </Text>
+          <Text style={styles.summaryLabel}>{labelOfLastResult(tape)}</Text>
           <Text
             style={[
               styles.summaryFigure,
@@ -65,7 +61,7 @@ export const LinkViewer: FC<LinkViewerProps> = ({ link }) => {
             ]}
             testID="subtotal"
           >
-            {undirected(total)}
+            {total}
           </Text>
         </View>
       </View>

@@ -1,4 +1,3 @@
-import { undirected } from "@paper-tape/common/share/htmlRows";
 import {
   isCommentBeside,
   isTotalRow,
@@ -40,11 +39,9 @@ export const ReceiptRow: FC<ReceiptRowProps> = ({ row, columns, styles }) => {
         </PrintedText>
         <PrintedText style={styles.operand} testID="receipt-operand">
           <Text style={styles.accent}>{row.operator}</Text>
-          {row.operand !== "" && ` ${undirected(row.operand)}`}
+          {row.operand !== "" && ` ${row.operand}`}
           {row.amount !== "" && (
-            <Text style={styles.smallPrint}>
-              {` (${undirected(row.amount)})`}
-            </Text>
+            <Text style={styles.smallPrint}>{` (${row.amount})`}</Text>
           )}
         </PrintedText>
         <PrintedText
@@ -55,7 +52,7 @@ export const ReceiptRow: FC<ReceiptRowProps> = ({ row, columns, styles }) => {
           ]}
           testID="receipt-result"
         >
-          {undirected(row.result)}
+          {row.result}
         </PrintedText>
       </View>
       {row.reason !== "" && (

@@ -30,6 +30,7 @@ const config: ExpoConfig = {
       backgroundColor: "#7c3aed",
     },
   },
+  updates: { enabled: false },
   web: { favicon: "./assets/icon.png" },
   plugins: [
     [

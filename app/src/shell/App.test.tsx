@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { Linking } from "react-native";
 
 import {
   launch,
@@ -56,4 +57,15 @@ test("a carried total stays as it was when its source changes", async () => {
   await type("100 =");
   expect(resultOfRow(3)).toHaveTextContent("109.50");
   expect(resultOfRow(4)).toHaveTextContent("22.00");
+});
+
+test.each([
+  [null, "Subtotal"],
+  ["papertape://settings", "Key sound"],
+])("a start from %s with a sheet left open shows %s", async (url, text) => {
+  await openNewSheet();
+  screen.unmount();
+  Linking.getInitialURL.mockResolvedValue(url);
+  await launch();
+  expect(screen.getByText(text)).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import type { InitialState } from "@react-navigation/native";
 import { loadAsync } from "expo-font";
-import { getInitialURL, parse } from "expo-linking";
+import { getInitialURL } from "expo-linking";
 import { useEffect, useState } from "react";
 
 import { FONT_ASSETS } from "@/context/fonts";
@@ -13,11 +13,14 @@ type StartUp =
   | { status: "failed"; retry: () => void }
   | { status: "ready"; resumed: InitialState | undefined };
 
+/** A path in the web build, or anything after the app's own scheme. */
+const NAMES_A_SCREEN = /^(https?:\/\/[^/]+\/|papertape:\/\/+)[^/?#]/;
+
 /** The sheet that was open, unless a link says where to go. */
 const placeToResume = async (): Promise<InitialState | undefined> => {
   const url = await getInitialURL();
   const sheetId = usePlace.getState().openSheetId;
-  if ((url && parse(url).path) || !sheetId) return undefined;
+  if (NAMES_A_SCREEN.test(url ?? "") || !sheetId) return undefined;
   if (!(await loadSheet(sheetId))) return undefined;
   return {
     routes: [{ name: "Sheets" }, { name: "Tape", params: { sheetId } }],

@@ -1,8 +1,8 @@
 import { saveTape } from "@paper-tape/common/tape/saved";
-import { keysOfToken, resultRows } from "@paper-tape/common/testing/steps";
+import { resultRows } from "@paper-tape/common/testing/steps";
 
 import { disk } from "@/testing/fakeStorage";
-import { restart } from "@/testing/restart";
+import { restart, typeOnSheet } from "@/testing/restart";
 
 import firstFormat from "./fixtures/format-1.json";
 
@@ -14,16 +14,10 @@ beforeEach(() => {
   disk.intercept = undefined;
 });
 
-const type = (app, sheet, keys) => {
-  for (const key of keys.split(" ").flatMap(keysOfToken)) {
-    app.dispatchToSheet(sheet, { type: "key", key });
-  }
-};
-
 const withSheet = async (keys, id = "a") => {
   const app = await restart();
   const sheet = app.createSheet({ id, name: id });
-  type(app, sheet, keys);
+  typeOnSheet(app, sheet, keys);
   await app.flushWrites();
   return { app, sheet };
 };
@@ -40,20 +34,20 @@ test("keys are on disk within 300 ms, in one write, and a restart goes on from t
     if (name === "setItem" && key.startsWith(SHEET)) written.push(key);
     return call();
   };
-  type(app, sheet, "3 × 1.");
+  typeOnSheet(app, sheet, "3 × 1.");
   await jest.advanceTimersByTimeAsync(299);
   expect(written).toHaveLength(1);
 
   const next = await restart();
   const reopened = await next.loadSheet("a");
-  type(next, reopened, "5 =");
+  typeOnSheet(next, reopened, "5 =");
   expect(resultRows(reopened.getState().state).at(-1)).toEqual(["=", "23.25"]);
 });
 
 test("a failed write is reported, kept in memory and retried", async () => {
   const { app, sheet } = await withSheet("1 +");
   disk.intercept = () => Promise.reject(new Error("full"));
-  type(app, sheet, "2 =");
+  typeOnSheet(app, sheet, "2 =");
   await jest.advanceTimersByTimeAsync(300);
   expect(app.useWriteStatus.getState().hasFailed).toBe(true);
   expect(listed(app)).toEqual(["a 3"]);
@@ -80,7 +74,7 @@ test.each([
     await app.checkCard("a");
     expect(listed(app)).toEqual(["b 2", "unreadable"]);
     expect(await app.loadSheet("a")).toBeUndefined();
-    type(app, await app.loadSheet("b"), "+ 1 =");
+    typeOnSheet(app, await app.loadSheet("b"), "+ 1 =");
     await app.flushWrites();
     await app.loadState();
     expect(listed(app)).toEqual(["b 3", "unreadable"]);
@@ -108,11 +102,11 @@ describe("two tabs", () => {
     const { app, sheet } = await withSheet("10 +");
     const other = await restart();
     const otherSheet = await other.loadSheet("a");
-    type(app, sheet, "1");
+    typeOnSheet(app, sheet, "1");
     await app.flushWrites();
-    type(other, otherSheet, "2");
+    typeOnSheet(other, otherSheet, "2");
     await other.flushWrites();
-    type(other, otherSheet, "0");
+    typeOnSheet(other, otherSheet, "0");
     await other.flushWrites();
     expect(other.useNotice.getState().notice.text).toContain("“a copy”");
     expect(listed(await restart())).toEqual(["a 11", "a copy 30"]);
@@ -121,10 +115,10 @@ describe("two tabs", () => {
   test("used in turn share one sheet", async () => {
     const { app, sheet } = await withSheet("10 +");
     const other = await restart();
-    type(other, await other.loadSheet("a"), "1 +");
+    typeOnSheet(other, await other.loadSheet("a"), "1 +");
     await other.flushWrites();
     await app.loadState();
-    type(app, sheet, "2");
+    typeOnSheet(app, sheet, "2");
     await app.flushWrites();
     expect(listed(await restart())).toEqual(["a 13"]);
   });
@@ -163,5 +157,10 @@ test("what the first format stored opens whole", async () => {
     const { formatVersion, revision, ...stored } = JSON.parse(text);
     expect(await opened(key)).toEqual(stored);
   }
-  expect(listed(app)).toEqual(["März 🧾 77.232", "Shared 10", "Theirs 10"]);
+  expect(listed(app)).toEqual([
+    "März 🧾 77.232",
+    "Shared 10",
+    "Theirs 10",
+    "Widget 10",
+  ]);
 });

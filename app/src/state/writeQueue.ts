@@ -1,5 +1,7 @@
 import { create } from "zustand";
 
+import { createQueue } from "./queue";
+
 const COALESCE_MS = 150;
 const RETRY_MS = 2000;
 
@@ -8,18 +10,11 @@ type Write = () => Promise<void>;
 /** A write reads the latest state when it runs, so one run serves many changes. */
 const waiting = new Set<Write>();
 let timer: ReturnType<typeof setTimeout> | undefined;
-let lastTurn: Promise<unknown> = Promise.resolve();
 
 export const useWriteStatus = create(() => ({ hasFailed: false }));
 
 /** Runs storage work after all that was started before it. */
-export const inTurn = <Result>(
-  work: () => Promise<Result>,
-): Promise<Result> => {
-  const turn = lastTurn.then(work);
-  lastTurn = turn.catch(() => undefined);
-  return turn;
-};
+export const inTurn = createQueue();
 
 const flushIn = (delay: number): void => {
   timer ??= setTimeout(() => void flushWrites(), delay);

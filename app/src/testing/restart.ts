@@ -1,20 +1,44 @@
-// These hold no state, and loading them afresh would take most of a test's time.
-for (const name of [
-  "zod",
-  "i18next",
-  "react",
-  "decimal.js",
-  "expo-clipboard",
-]) {
-  const loaded = require(name);
-  jest.doMock(name, () => loaded);
-}
+import { keysOfToken } from "@paper-tape/common/testing/steps";
 
-/** The app's state as a new process has it: nothing in memory, the same disk. */
-const startProcess = () => {
-  let modules;
+import { fakeStorage } from "./fakeStorage";
+
+/** Lets every process use one copy of modules that keep no state and load slowly. */
+export const shareModules = (names) => {
+  for (const name of names) {
+    const loaded = require(name);
+    jest.doMock(name, () => loaded);
+  }
+};
+
+shareModules([
+  "react",
+  "zod",
+  "zustand",
+  "decimal.js",
+  "@/translations/t",
+  "@/device/clipboard",
+  "@paper-tape/common/tape/saved",
+  "@paper-tape/common/tape/schema",
+]);
+
+/**
+ * The app's state as a new process has it: nothing in memory, the same disk.
+ * `intercept` wraps that process's storage calls; `loadMore` adds modules.
+ */
+export const startProcess = (
+  intercept = (call) => call(),
+  loadMore = () => ({}),
+) => {
+  const storage = Object.fromEntries(
+    Object.entries(fakeStorage).map(([name, call]) => [
+      name,
+      (...args) => intercept(() => call(...args), name, args),
+    ]),
+  );
+  jest.doMock("@/device/storage", () => ({ storage }));
+  let app;
   jest.isolateModules(() => {
-    modules = {
+    app = {
       ...require("@/state/entitlement"),
       ...require("@/state/load"),
       ...require("@/state/memory"),
@@ -24,13 +48,21 @@ const startProcess = () => {
       ...require("@/state/sheets/cards"),
       ...require("@/state/sheets/library"),
       ...require("@/state/writeQueue"),
+      ...loadMore(),
     };
   });
-  return modules;
+  return app;
 };
 
 export const restart = async () => {
   const app = startProcess();
   await app.loadState();
   return app;
+};
+
+/** Presses keys on a sheet, with no screen. */
+export const typeOnSheet = (app, sheet, keys) => {
+  for (const key of keys.split(" ").flatMap(keysOfToken)) {
+    app.dispatchToSheet(sheet, { type: "key", key });
+  }
 };

@@ -23,7 +23,3 @@ jest.mock("expo-audio", () => ({
   setAudioModeAsync: jest.fn(),
 }));
 jest.mock("expo-key-event", () => ({ useKeyEventListener: jest.fn() }));
-jest.mock("expo-linking", () => ({
-  ...jest.requireActual("expo-linking"),
-  getInitialURL: () => require("react-native").Linking.getInitialURL(),
-}));

@@ -11,7 +11,7 @@ const LINE_END = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 const LONGEST_AMOUNT = 200;
 const QUOTED_LENGTH = 40;
 
-export type PasteRefusal =
+type PasteRefusal =
   | { reason: "noAmount" | "tooManyLines" }
   | {
       reason: "notAnAmount" | "tooManyDigits" | "ambiguous";
@@ -20,7 +20,7 @@ export type PasteRefusal =
       text: string;
     };
 
-export type Paste = { amounts: string[] } | PasteRefusal;
+type Paste = { amounts: string[] } | PasteRefusal;
 
 /** The decimal mark of a line that can be read in only one way. */
 const markShownBy = ({ ".": point, ",": comma }: Readings): DecimalMark[] => {

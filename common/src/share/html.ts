@@ -7,7 +7,7 @@ import { PAGE_STYLE, RESULT_WIDTHS } from "./htmlStyle";
 import { type DisplayRow, displayRows } from "./rows";
 import { labelOfLastResult } from "./wording";
 
-export type SheetPage = {
+type SheetPage = {
   name: string;
   tape: Tape;
   format: NumberFormat;

@@ -28,7 +28,7 @@ export type ScreenRow = DisplayRow & {
 };
 
 /** What the calculator's display shows. */
-export type Readout = {
+type Readout = {
   entry: string;
   caption: "subtotal" | "total";
   /** The number of the row being edited, else 0. */

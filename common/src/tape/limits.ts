@@ -13,7 +13,7 @@ export const LIMITS = {
 export type Limit = "lines" | "functionLines" | "bytes";
 
 /** How much of each limit a sheet has used. */
-export type Usage = Record<Limit, number>;
+type Usage = Record<Limit, number>;
 
 const NOT_ASCII = /[\u0080-\uffff]/g;
 

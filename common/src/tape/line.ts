@@ -15,7 +15,7 @@ export type LineFunction =
   | `${PowerName}:${string}`
   | `${TrigName}:${AngleUnit}`;
 
-export type FunctionName = "percent" | "square" | "sqrt" | PowerName | TrigName;
+type FunctionName = "percent" | "square" | "sqrt" | PowerName | TrigName;
 
 /** One row as it was typed. Its result, index and group follow from the tape. */
 export type Line = {

@@ -27,7 +27,7 @@ export type TapeAction =
   /** `finish` is the first half of a row action that changes nothing: Copy. */
   | { type: "sum" | "finish" | "undo" | "redo" };
 
-export type Outcome = {
+type Outcome = {
   state: TapeState;
   registers: Registers;
   /** Set when the action was refused, and nothing changed. */

@@ -20,8 +20,8 @@ export const sheetFieldsSchema = z.object({
   kind: z.enum(["normal", "widget", "draft"]),
   createdAt: z.iso.datetime(),
   updatedAt: z.iso.datetime(),
-  /** Widget groups that are on this tape but may still be in the widget. */
-  mergedGroupIds: z.array(z.string()).optional(),
+  /** The latest widget group on this tape. It may still be in the widget too. */
+  lastWidgetGroup: z.object({ series: z.string(), number: z.int() }).optional(),
   ...linkFields,
 });
 

@@ -47,9 +47,7 @@ export const TapeList = memo(function TapeList({ onMenu }: TapeListProps) {
         onScroll={handleScroll}
         maintainVisibleContentPosition
         initialScrollIndex={resumedIndex}
-        initialScrollAtEnd={
-          !isReadOnly && resumedIndex === undefined && count > 0
-        }
+        initialScrollAtEnd={!isReadOnly && resumedIndex === undefined}
         alignItemsAtEnd={!isReadOnly}
         maintainScrollAtEnd={!isReadOnly}
         style={styles.list}

@@ -20,11 +20,11 @@ import {
 import { storage } from "@/device/storage";
 import { STORAGE_KEYS } from "@/device/storageKeys";
 import { useEntitlement } from "@/state/entitlement";
+import { createQueue } from "@/state/queue";
 import { useSettings } from "@/state/settings";
 
 import { AndroidLayout } from "../components/AndroidLayout";
 import { currentLook } from "./look";
-import { createQueue } from "./queue";
 import { readReceipt } from "./receipt";
 import type { WidgetHost } from "./widgetHost";
 

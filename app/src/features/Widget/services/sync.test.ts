@@ -9,10 +9,11 @@ import { Platform } from "react-native";
 import { STORAGE_KEYS } from "@/device/storageKeys";
 import { decodeSheet } from "@/state/sheets/sheet";
 import { disk } from "@/testing/fakeStorage";
+import { typeOnSheet } from "@/testing/restart";
 
 import rules from "../../../../../common/cases/rules.json";
 import { homeScreen } from "../testing/homeScreen";
-import { startProcess } from "../testing/restart";
+import { startWidgetProcess } from "../testing/restart";
 
 // Each restart loads the app's modules anew.
 jest.setTimeout(180_000);
@@ -35,7 +36,7 @@ const storedTotals = () =>
 
 const launch = async (intercept) => {
   jest.clearAllTimers();
-  const app = startProcess(intercept);
+  const app = startWidgetProcess(intercept);
   await app.loadState();
   return app;
 };
@@ -51,12 +52,6 @@ const install = async () => {
 };
 
 const widgetSheetOf = (app) => app.loadSheet(storedSheets().at(-1).id);
-
-const typeInApp = (app, sheet, keys) => {
-  for (const key of keys.split(" ").flatMap(keysOfToken)) {
-    app.dispatchToSheet(sheet, { type: "key", key });
-  }
-};
 
 let app;
 beforeEach(async () => {
@@ -99,7 +94,7 @@ test("quick keys apply in order, also while the app merges", async () => {
 test("a calculation left open in the app is totalled first", async () => {
   await homeScreen.type("1 =");
   await app.syncWidget();
-  typeInApp(app, await widgetSheetOf(app), "20 + 5");
+  typeOnSheet(app, await widgetSheetOf(app), "20 + 5");
   await app.syncWidget();
   await app.flushWrites();
   expect(storedTotals()).toEqual(["1"]);
@@ -112,7 +107,7 @@ test("a calculation left open in the app is totalled first", async () => {
 test("a carried total knows its source, so adding up totals counts it once", async () => {
   await homeScreen.type("4 + 6 =");
   await app.syncWidget();
-  typeInApp(app, await widgetSheetOf(app), "7 =");
+  typeOnSheet(app, await widgetSheetOf(app), "7 =");
   await homeScreen.type("+ 5 =");
   await app.syncWidget();
   const totals = totalsToAddUp(storedSheets()[0].state);
@@ -354,7 +349,7 @@ if (Platform.OS === "ios") {
 } else {
   test("a widget that is added before the app has run shows 0 and works", async () => {
     disk.records.clear();
-    startProcess().host.register();
+    startWidgetProcess().host.register();
     await homeScreen.add();
     expect(homeScreen.display()[1]).toBe("0");
     await homeScreen.type("4 + 6 =");

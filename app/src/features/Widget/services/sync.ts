@@ -13,17 +13,16 @@ import {
 import { storage } from "@/device/storage";
 import { STORAGE_KEYS } from "@/device/storageKeys";
 import { showNotice } from "@/state/notices";
+import { createQueue } from "@/state/queue";
 import { loadedSheet } from "@/state/sheets/library";
 import { flushWrites } from "@/state/writeQueue";
 import { t } from "@/translations/t";
 
 import { host } from "./host";
-import { createQueue } from "./queue";
 import { readReceipt, writeReceipt } from "./receipt";
 import type { WidgetHost } from "./widgetHost";
 import {
   createWidgetSheet,
-  groupId,
   latestMerged,
   loadWidgetSheets,
   mergeIntoSheet,
@@ -46,7 +45,7 @@ const checkedGroups = async (state: WidgetState): Promise<Group[]> => {
   for (const group of state.pendingLines) {
     const { data } = savedTapeSchema.safeParse(group);
     if (!data) {
-      const id = groupId(state.series, firstPending(state) + groups.length);
+      const id = `${state.series}/${firstPending(state) + groups.length}`;
       await keepAside(id, JSON.stringify(group));
     }
     groups.push(data ?? { lines: [] });

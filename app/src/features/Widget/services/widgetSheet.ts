@@ -25,14 +25,10 @@ export const loadWidgetSheets = async (): Promise<SheetStore[]> => {
 export const createWidgetSheet = (): SheetStore =>
   createSheet({ kind: "widget", name: t("widget.sheetName") });
 
-export const groupId = (series: string, number: number): string =>
-  `${series}/${number}`;
-
-/** Groups arrive in order, so a sheet keeps the id of its latest one alone. */
+/** Groups arrive in order, so a sheet remembers its latest one alone. */
 export const latestMerged = (sheet: SheetStore, series: string): number => {
-  const [mergedSeries, number] =
-    sheet.getState().mergedGroupIds?.[0]?.split("/") ?? [];
-  return mergedSeries === series ? Number(number) : 0;
+  const { lastWidgetGroup } = sheet.getState();
+  return lastWidgetGroup?.series === series ? lastWidgetGroup.number : 0;
 };
 
 /**
@@ -48,7 +44,7 @@ export const mergeIntoSheet = (
   if (count === 0) return;
   sheet.setState({
     state,
-    mergedGroupIds: [groupId(series, after + count)],
+    lastWidgetGroup: { series, number: after + count },
     updatedAt: new Date().toISOString(),
   });
 };

@@ -61,7 +61,7 @@ test("a carried total stays as it was when its source changes", async () => {
 
 test.each([
   [null, "Subtotal"],
-  ["papertape://settings", "Key sound"],
+  ["papertape://settings", "Number format"],
 ])("a start from %s with a sheet left open shows %s", async (url, text) => {
   await openNewSheet();
   screen.unmount();

@@ -6,6 +6,7 @@ export const general = {
   save: "Save",
   retry: "Retry",
   undo: "Undo",
+  redo: "Redo",
   copied: "Copied",
   copyFailed: "Couldn't copy to the clipboard.",
   loading: "Loading",

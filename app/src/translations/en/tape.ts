@@ -3,7 +3,6 @@ import { LIMIT_MESSAGES } from "@paper-tape/common/tape/schema";
 export const tape = {
   hint: "Type {{first}} + {{second}} =, then tap any line to change it.",
   rename: "{{name}}, rename",
-  redo: "Redo",
   subtotal: "Subtotal",
   total: "Total",
   editing: {

@@ -1,5 +1,5 @@
 import { readoutOf } from "@paper-tape/common/share/screen";
-import type { FC } from "react";
+import { type FC, memo } from "react";
 import { Pressable, Text, View } from "react-native";
 
 import { rightClickProps } from "@/device/rightClick";
@@ -9,9 +9,28 @@ import { t } from "@/translations/t";
 import { useTape, useTapeValue } from "../hooks/useTape";
 import { useCalculatorStyles } from "../styles/useCalculatorStyles";
 
+const SPOKEN_ACTIONS = [{ name: "activate", label: t("tape.actions.paste") }];
 const LONG_ENTRY = 11;
 const VERY_LONG_ENTRY = 22;
 const LARGEST_SCALE = 1.5;
+
+type CaptionProps = { text: string; hasMemory: boolean };
+
+const Caption = memo(function Caption({ text, hasMemory }: CaptionProps) {
+  const styles = useCalculatorStyles();
+
+  return (
+    <Text maxFontSizeMultiplier={LARGEST_SCALE} style={styles.caption}>
+      {text}
+      {"  "}
+      {hasMemory && (
+        <Text style={styles.memory} testID="memory">
+          {t("tape.memory")}
+        </Text>
+      )}
+    </Text>
+  );
+});
 
 type DisplayProps = { onMenu: () => void };
 
@@ -31,29 +50,14 @@ export const Display: FC<DisplayProps> = ({ onMenu }) => {
     <Pressable
       role="button"
       aria-label={label}
-      accessibilityActions={[
-        { name: "activate", label: t("tape.actions.paste") },
-      ]}
+      accessibilityActions={SPOKEN_ACTIONS}
       onAccessibilityAction={onMenu}
       onLongPress={onMenu}
       style={styles.display}
       {...rightClickProps(onMenu)}
     >
       <View style={styles.summary}>
-        <View style={styles.captionRow}>
-          <Text maxFontSizeMultiplier={LARGEST_SCALE} style={styles.caption}>
-            {caption}
-          </Text>
-          {hasMemory && (
-            <Text
-              maxFontSizeMultiplier={LARGEST_SCALE}
-              style={styles.memory}
-              testID="memory"
-            >
-              {t("tape.memory")}
-            </Text>
-          )}
-        </View>
+        <Caption text={caption} hasMemory={hasMemory} />
         <Text
           maxFontSizeMultiplier={LARGEST_SCALE}
           style={[styles.subtotal, isAlarming && styles.alarming]}

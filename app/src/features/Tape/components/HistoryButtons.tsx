@@ -6,28 +6,27 @@ import { t } from "@/translations/t";
 
 import { useTape, useTapeValue } from "../hooks/useTape";
 
-/** Undo and redo, for the header of a Calculator. */
-export const HistoryButtons: FC = () => {
+type HistoryButtonProps = { type: "undo" | "redo" };
+
+const HistoryButton: FC<HistoryButtonProps> = ({ type }) => {
   const { dispatch } = useTape();
-  const hasPast = useTapeValue(canUndo);
-  const hasFuture = useTapeValue(canRedo);
+  const isPossible = useTapeValue(type === "undo" ? canUndo : canRedo);
 
   return (
-    <>
-      <IconAction
-        icon="undo"
-        label={t("general.undo")}
-        isDisabled={!hasPast}
-        onPress={() => dispatch({ type: "undo" })}
-        testID="undo"
-      />
-      <IconAction
-        icon="redo"
-        label={t("tape.redo")}
-        isDisabled={!hasFuture}
-        onPress={() => dispatch({ type: "redo" })}
-        testID="redo"
-      />
-    </>
+    <IconAction
+      icon={type}
+      label={t(`general.${type}`)}
+      isDisabled={!isPossible}
+      onPress={() => dispatch({ type })}
+      testID={type}
+    />
   );
 };
+
+/** For the header of a Calculator. */
+export const HistoryButtons: FC = () => (
+  <>
+    <HistoryButton type="undo" />
+    <HistoryButton type="redo" />
+  </>
+);

@@ -1,10 +1,13 @@
 import type { ScreenRow } from "@paper-tape/common/share/screen";
-import type { FC } from "react";
-import { Text, View } from "react-native";
+import { type FC, memo } from "react";
+import { Text as PlainText, View } from "react-native";
 
 import { t } from "@/translations/t";
 
 import { useRowStyles } from "../styles/useRowStyles";
+
+/** An edit changes the result of every row below it, and nothing else of them. */
+const Text = memo(PlainText);
 
 /** For a carried line whose source has changed. */
 export const sourceHintOf = ({
@@ -25,27 +28,23 @@ export const RowFace: FC<RowFaceProps> = ({ row }) => {
 
   return (
     <>
-      <View style={styles.line}>
+      <View style={styles.figures}>
         <Text style={styles.operator}>{row.operator}</Text>
-        <View style={styles.figures}>
-          {row.label !== "" && <Text style={styles.label}>{row.label}</Text>}
-          <Text style={styles.operand} testID="row-operand">
-            {row.operand}
-          </Text>
-          {row.amount !== "" && (
-            <Text style={styles.amount}>({row.amount})</Text>
-          )}
-          <Text
-            style={[
-              styles.result,
-              row.kind === "total" && styles.totalResult,
-              row.isAlarming && styles.alarming,
-            ]}
-            testID="row-result"
-          >
-            {row.result}
-          </Text>
-        </View>
+        {row.label !== "" && <Text style={styles.label}>{row.label}</Text>}
+        <Text style={styles.operand} testID="row-operand">
+          {row.operand}
+        </Text>
+        {row.amount !== "" && <Text style={styles.amount}>({row.amount})</Text>}
+        <Text
+          style={[
+            styles.result,
+            row.kind === "total" && styles.totalResult,
+            row.isAlarming && styles.alarming,
+          ]}
+          testID="row-result"
+        >
+          {row.result}
+        </Text>
       </View>
       {row.actsOn !== "" && <Text style={styles.actsOn}>{row.actsOn}</Text>}
       {row.reason !== "" && (

@@ -6,6 +6,7 @@ import { Text, View } from "react-native";
 
 import { t } from "@/translations/t";
 
+import { RowIndexContext } from "../hooks/useRowIndex";
 import { useTape, useTapeValue } from "../hooks/useTape";
 import { useTapeScrolling } from "../hooks/useTapeScrolling";
 import { useCalculatorStyles } from "../styles/useCalculatorStyles";
@@ -25,11 +26,15 @@ export const TapeList = memo(function TapeList({ onMenu }: TapeListProps) {
   const { format, isReadOnly } = useTape();
   const count = useTapeValue(rowCountOf);
   const list = useRef<LegendListRef>(null);
-  const { items, resumedIndex, handleScroll } = useTapeScrolling(list, count);
+  const { items, opening, handleScroll } = useTapeScrolling(list, count);
 
   const renderRow = useCallback(
     ({ item }: { item: number }) =>
-      item < 0 ? null : <TapeRow index={item} onMenu={onMenu} />,
+      item < 0 ? null : (
+        <RowIndexContext value={item}>
+          <TapeRow onMenu={onMenu} />
+        </RowIndexContext>
+      ),
     [onMenu],
   );
 
@@ -41,13 +46,13 @@ export const TapeList = memo(function TapeList({ onMenu }: TapeListProps) {
         keyExtractor={String}
         renderItem={renderRow}
         estimatedItemSize={ROW_HEIGHT}
+        drawDistance={2 * ROW_HEIGHT}
         recycleItems
         getItemType={typeOfItem}
         getFixedItemSize={heightOfFold}
         onScroll={handleScroll}
         maintainVisibleContentPosition
-        initialScrollIndex={resumedIndex}
-        initialScrollAtEnd={!isReadOnly && resumedIndex === undefined}
+        {...opening}
         alignItemsAtEnd={!isReadOnly}
         maintainScrollAtEnd={!isReadOnly}
         style={styles.list}

@@ -27,8 +27,8 @@ const rowToShow = (state: TapeState, before: TapeState): number => {
 type TapeScrolling = {
   /** Row indexes. A first item of -n stands for n folded rows. */
   items: number[];
-  /** The row that was being edited when the tape was left. */
-  resumedIndex: number | undefined;
+  /** A tape opens at the row that was being edited, or else at its end. */
+  opening: { initialScrollIndex?: number; initialScrollAtEnd?: boolean };
   handleScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
 };
 
@@ -42,13 +42,13 @@ export const useTapeScrolling = (
   count: number,
 ): TapeScrolling => {
   const { store, isReadOnly } = useTape();
-  const [resumedIndex] = useState(() => {
+  const [opening] = useState((): TapeScrolling["opening"] => {
     const { draft } = store.getState().state;
-    return draft?.mode === "edit" ? draft.index : undefined;
+    return draft?.mode === "edit"
+      ? { initialScrollIndex: draft.index }
+      : { initialScrollAtEnd: !isReadOnly && count > 0 };
   });
-  const [isFolded, setIsFolded] = useState(
-    !isReadOnly && resumedIndex === undefined,
-  );
+  const [isFolded, setIsFolded] = useState(opening.initialScrollAtEnd === true);
   const folded = isFolded ? foldedCount(count) : 0;
 
   const items = useMemo(() => {
@@ -98,5 +98,5 @@ export const useTapeScrolling = (
     };
   }, [store, list]);
 
-  return { items, resumedIndex, handleScroll };
+  return { items, opening, handleScroll };
 };

@@ -78,9 +78,7 @@ export const useCalculatorStyles = createStyleHook(
         boxShadow: "0 1px 3px #0f172a1f",
       },
       summary: { maxWidth: "100%" },
-      captionRow: { flexDirection: "row", alignItems: "center", gap: 6 },
       caption: {
-        flexShrink: 1,
         fontFamily: FONTS.regular,
         fontSize: scaled(12),
         color: colors.muted,

@@ -7,7 +7,7 @@ export const ROW_HEIGHT = 44;
 
 export const useRowStyles = createStyleHook(
   ({ colors }, { scaled, fontScale }) => {
-    const gutter = scaled(22) * fontScale;
+    const gutter = scaled(24) * fontScale;
     const updateWidth = scaled(76) * fontScale;
     const figure = {
       maxWidth: "100%",
@@ -42,17 +42,17 @@ export const useRowStyles = createStyleHook(
         borderColor: colors.primary,
         pointerEvents: "none",
       },
-      line: { flexDirection: "row", alignItems: "baseline" },
       operator: {
-        minWidth: gutter,
-        paddingRight: 6,
+        position: "absolute",
+        left: 0,
+        top: 0,
         fontFamily: FONTS.semibold,
-        fontSize: scaled(17),
+        fontSize: scaled(18),
         color: colors.primary,
       },
       // Figures that don't fit side by side go under each other, whole.
       figures: {
-        flex: 1,
+        paddingLeft: gutter,
         flexDirection: "row",
         flexWrap: "wrap",
         alignItems: "baseline",

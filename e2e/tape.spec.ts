@@ -237,3 +237,12 @@ test.describe("on an Egyptian device", () => {
     expect(await left("key-1")).toBeLessThan(await left("key-3"));
   });
 });
+
+test("turning the phone keeps the edited row in view", async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 1000 });
+  await paste(page, "1\n".repeat(40));
+  await row(page, 31).click();
+  await page.setViewportSize(LANDSCAPE);
+  await page.waitForTimeout(500);
+  await expect(row(page, 31)).toBeInViewport();
+});

@@ -9,6 +9,9 @@ import { useRowStyles } from "../styles/useRowStyles";
 /** An edit changes the result of every row below it, and nothing else of them. */
 const Text = memo(PlainText);
 
+/** A figure longer than this shrinks, before it has to wrap. */
+const LONG_FIGURE = 20;
+
 /** For a carried line whose source has changed. */
 export const sourceHintOf = ({
   sourceNumber,
@@ -31,7 +34,14 @@ export const RowFace: FC<RowFaceProps> = ({ row }) => {
       <View style={styles.figures}>
         <Text style={styles.operator}>{row.operator}</Text>
         {row.label !== "" && <Text style={styles.label}>{row.label}</Text>}
-        <Text style={styles.operand} testID="row-operand">
+        <Text
+          style={
+            row.operand.length > LONG_FIGURE
+              ? [styles.operand, styles.longFigure]
+              : styles.operand
+          }
+          testID="row-operand"
+        >
           {row.operand}
         </Text>
         {row.amount !== "" && <Text style={styles.amount}>({row.amount})</Text>}
@@ -39,6 +49,7 @@ export const RowFace: FC<RowFaceProps> = ({ row }) => {
           style={[
             styles.result,
             row.kind === "total" && styles.totalResult,
+            row.result.length > LONG_FIGURE && styles.longFigure,
             row.isAlarming && styles.alarming,
           ]}
           testID="row-result"

@@ -26,7 +26,10 @@ export const TapeList = memo(function TapeList({ onMenu }: TapeListProps) {
   const { format, isReadOnly } = useTape();
   const count = useTapeValue(rowCountOf);
   const list = useRef<LegendListRef>(null);
-  const { items, opening, handleScroll } = useTapeScrolling(list, count);
+  const { items, opening, handleResize, handleScroll } = useTapeScrolling(
+    list,
+    count,
+  );
 
   const renderRow = useCallback(
     ({ item }: { item: number }) =>
@@ -39,7 +42,7 @@ export const TapeList = memo(function TapeList({ onMenu }: TapeListProps) {
   );
 
   return (
-    <View style={styles.paper}>
+    <View onLayout={handleResize} style={styles.paper}>
       <LegendList
         ref={list}
         data={items}

@@ -24,11 +24,28 @@ const rowToShow = (state: TapeState, before: TapeState): number => {
   return hasNewEnd ? last : -1;
 };
 
+const reveal = (list: LegendListRef | null, index: number): void => {
+  if (!list) return;
+  const { start, end, isAtEnd, data } = list.getState();
+  const listed = data.indexOf(index);
+  if (listed === data.length - 1) {
+    if (!isAtEnd) void list.scrollToEnd({ animated: false });
+  } else if (listed >= 0 && (listed < start || listed > end)) {
+    void list.scrollToIndex({
+      index: listed,
+      viewPosition: 0.5,
+      animated: false,
+    });
+  }
+};
+
 type TapeScrolling = {
   /** Row indexes. A first item of -n stands for n folded rows. */
   items: number[];
   /** A tape opens at the row that was being edited, or else at its end. */
   opening: { initialScrollIndex?: number; initialScrollAtEnd?: boolean };
+  /** Turning the phone must not hide the line that is being typed. */
+  handleResize: () => void;
   handleScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
 };
 
@@ -64,23 +81,13 @@ export const useTapeScrolling = (
     if (folded > 0 && top < folded + UNFOLD_MARGIN_ROWS) setIsFolded(false);
   };
 
+  const handleResize = (): void => {
+    const { draft } = store.getState().state;
+    if (draft) requestAnimationFrame(() => reveal(list.current, draft.index));
+  };
+
   useEffect(() => {
     let frame = 0;
-    const reveal = (index: number, isLast: boolean): void => {
-      if (!list.current) return;
-      const { start, end, isAtEnd, data } = list.current.getState();
-      const listed = data.indexOf(index);
-      if (isLast && !isAtEnd)
-        void list.current.scrollToEnd({ animated: false });
-      if (!isLast && (listed < start || listed > end)) {
-        void list.current.scrollToIndex({
-          index: listed,
-          viewPosition: 0.5,
-          animated: false,
-        });
-      }
-    };
-
     const unsubscribe = store.subscribe(({ state }, { state: before }) => {
       const index = state === before ? -1 : rowToShow(state, before);
       if (index < 0) return;
@@ -90,7 +97,7 @@ export const useTapeScrolling = (
 
       cancelAnimationFrame(frame);
       // By then the list has the new row.
-      frame = requestAnimationFrame(() => reveal(index, isLast));
+      frame = requestAnimationFrame(() => reveal(list.current, index));
     });
     return () => {
       unsubscribe();
@@ -98,5 +105,5 @@ export const useTapeScrolling = (
     };
   }, [store, list]);
 
-  return { items, opening, handleScroll };
+  return { items, opening, handleResize, handleScroll };
 };

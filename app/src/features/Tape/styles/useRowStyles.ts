@@ -4,9 +4,12 @@ import { createStyleHook } from "@/context/createStyleHook";
 import { FONTS } from "@/context/fonts";
 
 export const ROW_HEIGHT = 44;
+/** Below this width the keys leave the tape less than 270 px. */
+const NARROW_LANDSCAPE = 640;
 
 export const useRowStyles = createStyleHook(
-  ({ colors }, { scaled, fontScale }) => {
+  ({ colors }, { scaled, fontScale, isLandscape, width }) => {
+    const isCramped = isLandscape && width < NARROW_LANDSCAPE;
     const gutter = scaled(24) * fontScale;
     const updateWidth = scaled(76) * fontScale;
     const figure = {
@@ -47,7 +50,7 @@ export const useRowStyles = createStyleHook(
         left: 0,
         top: 0,
         fontFamily: FONTS.semibold,
-        fontSize: scaled(18),
+        fontSize: scaled(isCramped ? 15 : 18),
         color: colors.primary,
       },
       // Figures that don't fit side by side go under each other, whole.
@@ -60,7 +63,11 @@ export const useRowStyles = createStyleHook(
         columnGap: 6,
       },
       label: { ...smallPrint, flexGrow: 1 },
-      operand: { ...figure, fontSize: scaled(18), color: colors.text },
+      operand: {
+        ...figure,
+        fontSize: scaled(isCramped ? 15 : 18),
+        color: colors.text,
+      },
       amount: { ...figure, fontSize: scaled(13), color: colors.muted },
       result: {
         ...figure,
@@ -71,12 +78,13 @@ export const useRowStyles = createStyleHook(
       },
       totalResult: {
         fontFamily: FONTS.bold,
-        fontSize: scaled(19),
+        fontSize: scaled(isCramped ? 15 : 19),
         color: colors.text,
       },
+      longFigure: { fontSize: scaled(14) },
       alarming: { color: colors.negative },
       note: { ...smallPrint, marginLeft: gutter },
-      actsOn: { ...smallPrint, textAlign: "right", marginRight: "34%" },
+      actsOn: { ...smallPrint, textAlign: "right", marginRight: "36%" },
       sourceHint: {
         paddingTop: 12,
         paddingBottom: 8,

@@ -1,9 +1,12 @@
-import type { FC } from "react";
-import { IconButton } from "react-native-paper";
+import { type FC, memo } from "react";
+import { Pressable } from "react-native";
+import { Icon } from "react-native-paper";
 
 import { useLook } from "@/context/ThemeContext";
 
 import { useScreenStyles } from "./styles/useScreenStyles";
+
+const ButtonIcon = memo(Icon);
 
 type IconActionProps = {
   icon: string;
@@ -13,7 +16,7 @@ type IconActionProps = {
   testID?: string;
 };
 
-/** An icon button with a name, 44 px across. */
+/** Not Paper's IconButton: Undo and Redo change with a key, and it is slow to redraw. */
 export const IconAction: FC<IconActionProps> = ({
   icon,
   label,
@@ -25,14 +28,19 @@ export const IconAction: FC<IconActionProps> = ({
   const { colors } = useLook();
 
   return (
-    <IconButton
-      icon={icon}
-      iconColor={colors.text}
-      accessibilityLabel={label}
+    <Pressable
+      role="button"
+      aria-label={label}
       disabled={isDisabled}
       onPress={onPress}
-      style={styles.iconButton}
+      style={({ pressed }) => [
+        styles.iconButton,
+        pressed && styles.iconPressed,
+        isDisabled && styles.iconDisabled,
+      ]}
       testID={testID}
-    />
+    >
+      <ButtonIcon source={icon} size={24} color={colors.text} />
+    </Pressable>
   );
 };

@@ -56,7 +56,15 @@ export const useScreenStyles = createStyleHook(
         color: colors.text,
       },
       pressed: { borderRadius: 12, backgroundColor: colors.card },
-      iconButton: { margin: 0, width: 44, height: 44, borderRadius: 22 },
+      iconButton: {
+        width: 44,
+        height: 44,
+        borderRadius: 22,
+        alignItems: "center",
+        justifyContent: "center",
+      },
+      iconPressed: { backgroundColor: colors.border },
+      iconDisabled: { opacity: 0.38 },
       card: {
         padding: scaled(12),
         borderRadius: 16,

@@ -56,9 +56,14 @@ export const createLiveSheet = (initial: Sheet, loaded?: Stored): LiveSheet => {
 
   const write = async (): Promise<void> => {
     if (!isSaving) return;
-    showCard(cardOf(store.getState()));
 
-    const found = await readSheetRecord(store.getState().id);
+    const found = await readSheetRecord(store.getState().id).catch(
+      (error: unknown) => {
+        // The list shows what is in memory, stored or not.
+        showCard(cardOf(store.getState()));
+        throw error;
+      },
+    );
     if (found !== null && found !== stored?.record && found !== unconfirmed) {
       becomeCopy(found);
     } else if (found !== null && found === unconfirmed) {

@@ -1,5 +1,5 @@
 import { readoutOf } from "@paper-tape/common/share/screen";
-import { type FC, memo } from "react";
+import { type FC, memo, useMemo } from "react";
 import { Pressable, Text, View } from "react-native";
 
 import { rightClickProps } from "@/device/rightClick";
@@ -41,9 +41,13 @@ export const Display: FC<DisplayProps> = ({ onMenu }) => {
   const hasMemory = useMemory((state) => state.value !== "0");
 
   const { entry, subtotal, editedNumber, unrounded, isAlarming } = readout;
-  const caption = editedNumber
-    ? t(`tape.editing.${readout.caption}`, { number: String(editedNumber) })
-    : t(`tape.${readout.caption}`);
+  const caption = useMemo(
+    () =>
+      editedNumber
+        ? t(`tape.editing.${readout.caption}`, { number: String(editedNumber) })
+        : t(`tape.${readout.caption}`),
+    [editedNumber, readout.caption],
+  );
   const label = `${entry}. ${caption} ${subtotal}${hasMemory ? `. ${t("tape.memoryLabel")}` : ""}`;
 
   return (

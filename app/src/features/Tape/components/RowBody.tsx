@@ -1,24 +1,20 @@
 import { type ScreenRow, screenRows } from "@paper-tape/common/share/screen";
 import { rowText } from "@paper-tape/common/share/text";
-import { ERROR } from "@paper-tape/common/tape/value";
-import { type FC, useMemo } from "react";
-import { Pressable, View } from "react-native";
+import { type FC, useDeferredValue, useMemo } from "react";
 
-import { rightClickProps } from "@/device/rightClick";
 import { t } from "@/translations/t";
 
 import { useRowIndex } from "../hooks/useRowIndex";
 import { useTape, useTapeValue } from "../hooks/useTape";
-import { useRowStyles } from "../styles/useRowStyles";
-import { RowFace, sourceHintOf } from "./RowFace";
-import { UpdateButton } from "./UpdateButton";
+import { RowButton, type RowControls } from "./RowButton";
+import { sourceHintOf } from "./RowFace";
+import { ResultContext } from "./RowResult";
 
 const GIVES = t("tape.gives");
-const SPOKEN_ACTIONS = [{ name: "longpress", label: t("tape.actions.more") }];
 
-const spokenLabel = (row: ScreenRow, name: string): string =>
+const spokenLabelOf = (row: ScreenRow, index: number): string =>
   [
-    name,
+    t("tape.line", { number: String(index + 1) }),
     rowText({ ...row, highlight: undefined }).replace("→", GIVES),
     sourceHintOf(row),
     row.highlight &&
@@ -27,56 +23,31 @@ const spokenLabel = (row: ScreenRow, name: string): string =>
     .filter(Boolean)
     .join(", ");
 
-type RowBodyProps = { isSwiped: boolean; onMenu: (index: number) => void };
-
-/** The one part of a row that follows the tape, so a digit redraws no more. */
-export const RowBody: FC<RowBodyProps> = ({ isSwiped, onMenu }) => {
-  const styles = useRowStyles();
+/**
+ * The one part of a row that follows the tape. An edit changes only the results
+ * of the rows below it, so a result reaches its text without redrawing the row.
+ */
+export const RowBody: FC<RowControls> = (controls) => {
   const index = useRowIndex();
-  const { dispatch, format, isReadOnly } = useTape();
+  const { format } = useTape();
   const row = useTapeValue(
     (state) => screenRows(state, format, index, index + 1)[0],
   );
 
-  const name = useMemo(
-    () => t("tape.line", { number: String(index + 1) }),
-    [index],
+  // A screen reader's label can follow the paint.
+  const spokenRow = useDeferredValue(row);
+  const spokenIndex = useDeferredValue(index);
+  const spokenLabel = useMemo(
+    () => (spokenRow ? spokenLabelOf(spokenRow, spokenIndex) : ""),
+    [spokenRow, spokenIndex],
   );
 
   // The list lets go of a deleted last row a moment after the tape does.
   if (!row) return null;
-
-  // A mouse swipe ends in a click, and a slow one in a long press.
-  const handleMenu = (): void => {
-    if (!isSwiped) onMenu(index);
-  };
-  const handlePress = (): void => {
-    if (row.kind === "total" || isReadOnly) handleMenu();
-    else if (!isSwiped) dispatch({ type: "tap", index });
-  };
-
+  const { result, isAlarming, ...parts } = row;
   return (
-    <View testID={`row-${index + 1}`}>
-      <Pressable
-        role="button"
-        aria-label={spokenLabel(row, name)}
-        accessibilityActions={SPOKEN_ACTIONS}
-        onAccessibilityAction={handleMenu}
-        onPress={handlePress}
-        onLongPress={handleMenu}
-        style={({ pressed }) => [
-          styles.row,
-          row.kind === "total" && styles.totalRow,
-          row.highlight && styles[row.highlight],
-          pressed && styles.pressed,
-        ]}
-        {...rightClickProps(handleMenu)}
-      >
-        <RowFace row={row} />
-      </Pressable>
-      {row.sourceNumber > 0 && row.sourceResult !== ERROR && !isReadOnly && (
-        <UpdateButton index={index} />
-      )}
-    </View>
+    <ResultContext value={result}>
+      <RowButton {...parts} {...controls} spokenLabel={spokenLabel} />
+    </ResultContext>
   );
 };

@@ -1,22 +1,19 @@
 import type { ScreenRow } from "@paper-tape/common/share/screen";
-import { type FC, memo } from "react";
-import { Text as PlainText, View } from "react-native";
+import type { FC } from "react";
+import { Text, View } from "react-native";
 
 import { t } from "@/translations/t";
 
-import { useRowStyles } from "../styles/useRowStyles";
+import { LONG_FIGURE, useRowStyles } from "../styles/useRowStyles";
+import { RowResult } from "./RowResult";
 
-/** An edit changes the result of every row below it, and nothing else of them. */
-const Text = memo(PlainText);
-
-/** A figure longer than this shrinks, before it has to wrap. */
-const LONG_FIGURE = 20;
+export type RowParts = Omit<ScreenRow, "result" | "isAlarming">;
 
 /** For a carried line whose source has changed. */
 export const sourceHintOf = ({
   sourceNumber,
   sourceResult,
-}: ScreenRow): string =>
+}: RowParts): string =>
   sourceNumber > 0
     ? t("tape.sourceChanged", {
         number: String(sourceNumber),
@@ -24,7 +21,7 @@ export const sourceHintOf = ({
       })
     : "";
 
-type RowFaceProps = { row: ScreenRow };
+type RowFaceProps = { row: RowParts };
 
 export const RowFace: FC<RowFaceProps> = ({ row }) => {
   const styles = useRowStyles();
@@ -35,27 +32,16 @@ export const RowFace: FC<RowFaceProps> = ({ row }) => {
         <Text style={styles.operator}>{row.operator}</Text>
         {row.label !== "" && <Text style={styles.label}>{row.label}</Text>}
         <Text
-          style={
-            row.operand.length > LONG_FIGURE
-              ? [styles.operand, styles.longFigure]
-              : styles.operand
-          }
+          style={[
+            styles.operand,
+            row.operand.length > LONG_FIGURE && styles.longFigure,
+          ]}
           testID="row-operand"
         >
           {row.operand}
         </Text>
         {row.amount !== "" && <Text style={styles.amount}>({row.amount})</Text>}
-        <Text
-          style={[
-            styles.result,
-            row.kind === "total" && styles.totalResult,
-            row.result.length > LONG_FIGURE && styles.longFigure,
-            row.isAlarming && styles.alarming,
-          ]}
-          testID="row-result"
-        >
-          {row.result}
-        </Text>
+        <RowResult isTotal={row.kind === "total"} />
       </View>
       {row.actsOn !== "" && <Text style={styles.actsOn}>{row.actsOn}</Text>}
       {row.reason !== "" && (

@@ -6,7 +6,6 @@ import { tapeStateOf, type WidgetState } from "./state";
 
 /** The name in `app.config.ts`, on both platforms. */
 export const WIDGET_NAME = "Calculator";
-/** `widget` alone would parse as a host with no path, and be ignored at launch. */
 export const WIDGET_LINK = "papertape://widget/open";
 
 /** In points. The keys share what the display leaves. */

@@ -1,5 +1,5 @@
 import { reduce, type TapeAction } from "@paper-tape/common/tape/reducer";
-import { startState } from "@paper-tape/common/tape/state";
+import { startState, type TapeState } from "@paper-tape/common/tape/state";
 import { linesOf } from "@paper-tape/common/tape/tape";
 
 import { t } from "@/translations/t";
@@ -43,8 +43,8 @@ export const renameSheet = (store: SheetStore, typed: string): void =>
   store.setState({ name: toSheetName(typed), updatedAt: now() });
 
 /** A normal sheet with the same rows, and no link or history. */
+export const copyToNewSheet = (name: string, { tape }: TapeState): SheetStore =>
+  createSheet({ name, state: startState(linesOf(tape)) });
+
 export const duplicateSheet = ({ name, state }: Sheet): SheetStore =>
-  createSheet({
-    name: nameOfCopy(name),
-    state: startState(linesOf(state.tape)),
-  });
+  copyToNewSheet(nameOfCopy(name), state);

@@ -11,7 +11,7 @@ import {
   stampOf,
   useCards,
 } from "./cards";
-import { createLiveSheet, type LiveSheet } from "./liveSheet";
+import { createLiveSheet, type LiveSheet, type Stored } from "./liveSheet";
 import { decodeSheet, type Sheet, type SheetStore, toSheetName } from "./sheet";
 import {
   readIndex,
@@ -34,7 +34,7 @@ export const loadedSheet = (id: string): SheetStore | undefined =>
 const readSheet = async (
   id: string,
   isNeeded: boolean,
-): Promise<Parameters<typeof createLiveSheet>[1]> => {
+): Promise<Stored | undefined> => {
   const record = await readSheetRecord(id).catch(() => "");
   if (record === null) return void hideCard(id);
 

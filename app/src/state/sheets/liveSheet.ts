@@ -16,7 +16,7 @@ import {
 import { readSheetRecord, writeCard, writeSheetRecord } from "./sheetStorage";
 
 /** A sheet as this tab last read or wrote it. */
-type Stored = { sheet: Sheet; revision: number; record: string };
+export type Stored = { sheet: Sheet; revision: number; record: string };
 
 /** A sheet in memory, kept in step with its record. */
 export type LiveSheet = {

@@ -1,5 +1,6 @@
 import { useEffect } from "react";
-import { AppState } from "react-native";
+
+import { onForeground } from "@/device/foreground";
 
 import { billing } from "../services/billing";
 import { checkPurchase } from "../services/purchases";
@@ -9,13 +10,11 @@ export const usePurchaseWatcher = (): void => {
   useEffect(() => {
     const check = (): void => void checkPurchase();
     const stopWatching = billing.watch(check);
-    const subscription = AppState.addEventListener("change", (status) => {
-      if (status === "active") check();
-    });
+    const stopListening = onForeground(check);
     check();
     return () => {
       stopWatching();
-      subscription.remove();
+      stopListening();
     };
   }, []);
 };

@@ -6,13 +6,13 @@ import { ActionButton } from "@/components/ActionButton";
 import { Dialog } from "@/components/Dialog";
 import { useLook } from "@/context/ThemeContext";
 import { relayAddress } from "@/device/relayAddress";
+import { lineCountText } from "@/features/Sheets/services/lineCountText";
 import { useNumberFormat } from "@/state/pro";
 import type { SheetStore } from "@/state/sheets/sheet";
 import { t } from "@/translations/t";
 
 import { type LinkAction, useOwnLink } from "../hooks/useOwnLink";
 import { linkUrl } from "../services/linkUrl";
-import { lineCountText } from "../services/wording";
 import { useShareStyles } from "../styles/useShareStyles";
 import { ConflictDialog } from "./ConflictDialog";
 import { LinkDetails } from "./LinkDetails";

@@ -4,10 +4,11 @@ import type { ReceiptPage } from "@paper-tape/common/share/receiptPages";
 import { memo } from "react";
 import { View } from "react-native";
 
+import { lineCountText } from "@/features/Sheets/services/lineCountText";
 import type { Sheet } from "@/state/sheets/sheet";
 import { t } from "@/translations/t";
 
-import { dateText, lineCountText, placeText } from "../services/wording";
+import { dateText, placeText } from "../services/wording";
 import { receiptStyles, TOOTH_WIDTH } from "../styles/receiptStyles";
 import { PrintedText, ReceiptRow } from "./ReceiptRow";
 

@@ -1,5 +1,3 @@
-import { startState } from "@paper-tape/common/tape/state";
-import { linesOf } from "@paper-tape/common/tape/tape";
 import { useNavigation } from "@react-navigation/native";
 import type { FC } from "react";
 
@@ -7,7 +5,7 @@ import { ActionButton } from "@/components/ActionButton";
 import type { TapeStore } from "@/features/Tape/hooks/useTape";
 import { showNotice } from "@/state/notices";
 import { canAddSheet } from "@/state/pro";
-import { createSheet } from "@/state/sheets/library";
+import { copyToNewSheet } from "@/state/sheets/actions";
 import { t } from "@/translations/t";
 
 import { useOpenCopy } from "../hooks/useOpenCopy";
@@ -30,8 +28,7 @@ export const SaveCopyButton: FC<SaveCopyButtonProps> = ({
     // A second tap can land before the next screen has slid in.
     if (!navigation.isFocused()) return;
     if (!canAddSheet()) return navigation.navigate("Pro");
-    const state = startState(linesOf(store.getState().state.tape));
-    openCopy(createSheet({ name, state }));
+    openCopy(copyToNewSheet(name, store.getState().state));
     showNotice(t("share.shared.copySaved"));
   };
 

@@ -1,14 +1,9 @@
-import { formatTyped } from "@paper-tape/common/format/formatNumber";
-import type { NumberFormat } from "@paper-tape/common/format/numberFormat";
 import { format as formatDate } from "date-fns/format";
 
 import { t } from "@/translations/t";
 
 export const dateText = (date: string): string =>
   formatDate(date, "d MMMM yyyy");
-
-export const lineCountText = (count: number, format: NumberFormat): string =>
-  t("sheets.lineCount", { count, lines: formatTyped(String(count), format) });
 
 export const placeText = (index: number, total: number): string =>
   t("share.image.place", { number: String(index + 1), total: String(total) });

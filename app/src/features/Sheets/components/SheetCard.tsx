@@ -1,6 +1,5 @@
 import {
   formatResult,
-  formatTyped,
   isAlarmingResult,
 } from "@paper-tape/common/format/formatNumber";
 import { format as formatDate } from "date-fns/format";
@@ -19,6 +18,7 @@ import { useNumberFormat } from "@/state/pro";
 import type { ReadableCard } from "@/state/sheets/cards";
 import { t } from "@/translations/t";
 
+import { lineCountText } from "../services/lineCountText";
 import { useSheetsStyles } from "../styles/useSheetsStyles";
 
 const LONG_TOTAL = 15;
@@ -42,10 +42,7 @@ export const SheetCard: FC<SheetCardProps> = ({ card, onOpen, onMenu }) => {
 
   const { name, lineCount } = card;
   const total = formatResult(card.total, format);
-  const lines = t("sheets.lineCount", {
-    count: lineCount,
-    lines: formatTyped(String(lineCount), format),
-  });
+  const lines = lineCountText(lineCount, format);
   const date = dateText(card.updatedAt);
   const isPinned = card.kind === "widget";
   const label = [

@@ -1,6 +1,7 @@
 import { useEffect } from "react";
 import { AppState } from "react-native";
 
+import { onForeground } from "@/device/foreground";
 import { useEntitlement } from "@/state/entitlement";
 import { showNotice } from "@/state/notices";
 import { useSettings } from "@/state/settings";
@@ -33,10 +34,8 @@ export const useWidgetSync = (): void => {
     };
 
     sync();
-    const appState = AppState.addEventListener("change", (status) => {
-      if (status === "active") sync();
-    });
     const stops = [
+      onForeground(sync),
       useSettings.subscribe(handleSettings),
       useEntitlement.subscribe(handleSettings),
       // A merge that could not be saved ends once the storage works again.
@@ -46,7 +45,6 @@ export const useWidgetSync = (): void => {
       host.watchKeys?.(handleKey),
     ];
     return () => {
-      appState.remove();
       for (const stop of stops) stop?.();
     };
   }, []);

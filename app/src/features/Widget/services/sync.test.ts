@@ -7,6 +7,7 @@ import fc from "fast-check";
 import { Platform } from "react-native";
 
 import { STORAGE_KEYS } from "@/device/storageKeys";
+import firstFormat from "@/state/fixtures/widget-format-1.json";
 import { decodeSheet } from "@/state/sheets/sheet";
 import { disk } from "@/testing/fakeStorage";
 import { typeOnSheet } from "@/testing/restart";
@@ -73,6 +74,46 @@ test("the rules' cases with portrait keys give the same rows through the widget"
     await app.takeOverFromWidget();
     expect({ name, rows: storedRows() }).toEqual({ name, rows });
   }
+});
+
+describe("what the first format stored", () => {
+  const ROWS = [
+    ...["start 4", "+ 10", "= 10"],
+    ...["start 12.5", "+ 15.7", "+ 18.683", "= 18.683"],
+    ...["start 18.683", "× 37.366", "= 37.366"],
+    ...["start 37.366", "− 30.366", "÷ 7.5915", "+ 10.0985", "= 10.0985"],
+  ].map((row) => row.split(" "));
+
+  beforeEach(async () => {
+    const { storage, props = {} } = firstFormat[Platform.OS];
+    disk.records = new Map(Object.entries(storage));
+    for (const [name, text] of Object.entries(props))
+      homeScreen.setRecord(name, text);
+    app = await launch();
+  });
+
+  test("goes on in the widget", async () => {
+    await app.redrawWidget();
+    expect(homeScreen.display()).toEqual(["Subtotal 10.09", "+ 2.50"]);
+    await homeScreen.type("7 =");
+    await app.syncWidget();
+    expect(storedRows()).toEqual(ROWS);
+  });
+
+  test("says what the app has stored already", async () => {
+    expect(await app.readReceipt()).toMatchObject({ stored: 1, claimed: 0 });
+  });
+
+  test("goes on in the app", async () => {
+    typeOnSheet(
+      app,
+      await app.loadSheet(await app.takeOverFromWidget()),
+      "7 =",
+    );
+    await app.flushWrites();
+    expect(storedRows()).toEqual(ROWS);
+    expect(totalsToAddUp(storedSheets()[0].state)).toHaveLength(2);
+  });
 });
 
 test("quick keys apply in order, also while the app merges", async () => {

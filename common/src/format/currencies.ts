@@ -25,8 +25,11 @@ const COUNTRIES = "US CA C AU A NZ HK S SG NT R MX GB UK E CN JP";
 const NAMES = new Set(`${CODES} ${ABBREVIATIONS}`.split(/\s+/));
 const SIGN_QUALIFIERS = new Set(["", ...`${CODES} ${COUNTRIES}`.split(/\s+/)]);
 
+/** Cents, mills and pfennigs: 99¢ is not 99. */
+const SUBUNIT_SIGN = /[¢￠₥₰]/;
+
 /** `€`, `US$`, `EUR`, `Rs.` and the like. */
 export const isCurrency = (text: string): boolean =>
-  /\p{Sc}/u.test(text)
+  /\p{Sc}/u.test(text) && !SUBUNIT_SIGN.test(text)
     ? SIGN_QUALIFIERS.has(text.replace(/\p{Sc}/u, "").trim())
     : NAMES.has(text.replace(/\.$/, ""));

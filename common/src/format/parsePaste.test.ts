@@ -77,6 +77,19 @@ test("1,234 is refused in a column that mixes both decimal marks", () => {
   });
 });
 
+test.each([
+  ["€ 1.250,-\n€ 2.400,-", ["1250", "2400"]],
+  ["1,250.-", ["1250"]],
+  ["1.250,–– kr", ["1250"]],
+  ["$1.250.-\n$500.-", ["1250", "500"]],
+  ["Rs. 1,250/-", ["1250"]],
+  ["12,-\n1.250", ["12", "1250"]],
+  ["12,50,-", ["12.50"]],
+])("%j is %j under either decimal mark", (text, amounts) => {
+  expect(parsePaste(text, ".")).toEqual({ amounts });
+  expect(parsePaste(text, ",")).toEqual({ amounts });
+});
+
 test("what is past a limit, or has no digits, is refused with its cause", () => {
   expect(parsePaste("0.1234567890123", ".").reason).toBe("tooManyDigits");
   expect(parsePaste("1\n".repeat(10_001), ".").reason).toBe("tooManyLines");

@@ -9,6 +9,8 @@ const DIGIT = /\p{Nd}/u;
 const DIRECTION_MARKS =
   /[\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
 const NUMBER = /^(\D*?)((?:(?<!\p{L})[.,])?\d(?:[\d.,' ]*\d)?)(\D*)$/u;
+/** "5,-" and "500/-" are whole amounts, not negative ones. */
+const NO_CENTS = /^(?:([.,])-{1,2}|\/-)/;
 
 /** Unicode gives every script's digits a run of ten, in order. */
 const valueOfDigit = (digit: string): string => {
@@ -29,9 +31,7 @@ const toAscii = (line: string): string =>
     .replace(/[^\S\t]/g, " ")
     .trim()
     // Spreadsheets quote a cell that holds their delimiter.
-    .replace(/^"(.*)"$/, "$1")
-    // "5,-" and "500/-" are whole amounts, not negative ones.
-    .replace(/(\d)([.,]-{1,2}|\/-)(?=\D*$)/, "$1");
+    .replace(/^"(.*)"$/, "$1");
 
 /** The sign that the text around a number gives it, if that text is only sign and currency. */
 const signOf = (before: string, after: string): "" | "-" | undefined => {
@@ -63,18 +63,33 @@ const readWith = (number: string, mark: DecimalMark): string | undefined => {
   return fraction ? `${digits}.${fraction}` : digits;
 };
 
+/** The readings of an amount written without cents, as `1.250,-` is. */
+const asWhole = (readings: Readings, shownMark?: string): Readings => {
+  const marks = ([".", ","] as const).filter(
+    (mark) => readings[mark]?.includes(".") === false,
+  );
+  const mark =
+    marks.length > 1 ? marks.find((each) => each === shownMark) : marks[0];
+  return mark ? { [mark]: readings[mark] } : readings;
+};
+
 export const hasAnyDigit = (line: string): boolean => DIGIT.test(line);
 
 /** Reads one line of pasted text. No readings means that it is not an amount. */
 export const readAmount = (line: string): Readings => {
   const [, before = "", number, after = ""] = NUMBER.exec(toAscii(line)) ?? [];
+  const [noCents = "", shownMark] = NO_CENTS.exec(after) ?? [];
   // "12." is typed for 12; the mark belongs to the number, not to a currency.
-  const sign = signOf(before, after.replace(/^[.,](?=\s|$)/, ""));
+  const sign = signOf(
+    before,
+    after.slice(noCents.length).replace(/^[.,](?=\s|$)/, ""),
+  );
   if (number === undefined || sign === undefined) return {};
 
   const [withPoint, withComma] = [readWith(number, "."), readWith(number, ",")];
-  return {
+  const readings = {
     ".": withPoint && sign + withPoint,
     ",": withComma && sign + withComma,
   };
+  return noCents ? asWhole(readings, shownMark) : readings;
 };

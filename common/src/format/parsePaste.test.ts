@@ -90,6 +90,32 @@ test.each([
   expect(parsePaste(text, ",")).toEqual({ amounts });
 });
 
+test.each([
+  ["03.2027", ","],
+  ["03.2027", "."],
+  ["12.2027", ","],
+  ["06.01.", ","],
+  ["6.1.", "."],
+  ["£000", "."],
+  ["($000)", "."],
+  ["€000,000", "."],
+])("the heading %j is not an amount where the mark is %j", (text, mark) =>
+  expect(parsePaste(`${text}\n1.250\n2.400`, mark)).toEqual({
+    reason: "notAnAmount",
+    line: 1,
+    text,
+  }),
+);
+
+test("padded amounts, and prices that resemble a month, are amounts", () => {
+  expect(parsePaste("007.50\n05.00\n000.00\n06.01", ",")).toEqual({
+    amounts: ["7.50", "5.00", "0.00", "6.01"],
+  });
+  expect(parsePaste("12.2027\n$03.2027\n$6.01.", ".")).toEqual({
+    amounts: ["12.2027", "3.2027", "6.01"],
+  });
+});
+
 test("what is past a limit, or has no digits, is refused with its cause", () => {
   expect(parsePaste("0.1234567890123", ".").reason).toBe("tooManyDigits");
   expect(parsePaste("1\n".repeat(10_001), ".").reason).toBe("tooManyLines");

@@ -35,9 +35,9 @@ const fitsTheTape = (amount: string): boolean => {
 
 /**
  * Reads pasted text as a column of amounts: all of it, or none with the reason.
- * `1,234` follows the rest of the column, or else the device's decimal mark.
+ * `1,234` follows the rest of the column, or else the user's own decimal mark.
  */
-export const parsePaste = (pasted: string, deviceMark: string): Paste => {
+export const parsePaste = (pasted: string, ownMark: string): Paste => {
   const lines = pasted
     .split(LINE_END)
     .flatMap((text, index) =>
@@ -47,10 +47,10 @@ export const parsePaste = (pasted: string, deviceMark: string): Paste => {
   if (lines.length > LIMITS.lines) return { reason: "tooManyLines" };
 
   const column = lines.map(({ text }) =>
-    text.length > LONGEST_AMOUNT ? {} : readAmount(text),
+    text.length > LONGEST_AMOUNT ? {} : readAmount(text, ownMark),
   );
   const marks = new Set(column.flatMap(markShownBy));
-  const [mark = deviceMark === "," ? "," : "."] = marks;
+  const [mark = ownMark === "," ? "," : "."] = marks;
 
   const amounts: string[] = [];
   for (const [index, { line, text }] of lines.entries()) {

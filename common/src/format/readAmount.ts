@@ -11,6 +11,10 @@ const DIRECTION_MARKS =
 const NUMBER = /^(\D*?)((?:(?<!\p{L})[.,])?\d(?:[\d.,' ]*\d)?)(\D*)$/u;
 /** "5,-" and "500/-" are whole amounts, not negative ones. */
 const NO_CENTS = /^(?:([.,])-{1,2}|\/-)/;
+const DAY_AND_MONTH = /^\d\d?\.\d\d?\.$/;
+const MONTH_AND_YEAR = /^(0?[1-9]|1[0-2])\.(19|20)\d\d$/;
+/** "£000" heads a column of thousands. */
+const THOUSANDS = /^000(\D000)*$/;
 
 /** Unicode gives every script's digits a run of ten, in order. */
 const valueOfDigit = (digit: string): string => {
@@ -73,11 +77,17 @@ const asWhole = (readings: Readings, shownMark?: string): Readings => {
   return mark ? { [mark]: readings[mark] } : readings;
 };
 
+/** Where the point is the decimal mark, 12.2027 may well be a price. */
+const isDate = (text: string, ownMark: string): boolean =>
+  DAY_AND_MONTH.test(text) ||
+  (MONTH_AND_YEAR.test(text) && (ownMark === "," || text.startsWith("0")));
+
 export const hasAnyDigit = (line: string): boolean => DIGIT.test(line);
 
 /** Reads one line of pasted text. No readings means that it is not an amount. */
-export const readAmount = (line: string): Readings => {
-  const [, before = "", number, after = ""] = NUMBER.exec(toAscii(line)) ?? [];
+export const readAmount = (line: string, ownMark: string): Readings => {
+  const text = toAscii(line);
+  const [, before = "", number, after = ""] = NUMBER.exec(text) ?? [];
   const [noCents = "", shownMark] = NO_CENTS.exec(after) ?? [];
   // "12." is typed for 12; the mark belongs to the number, not to a currency.
   const sign = signOf(
@@ -85,6 +95,7 @@ export const readAmount = (line: string): Readings => {
     after.slice(noCents.length).replace(/^[.,](?=\s|$)/, ""),
   );
   if (number === undefined || sign === undefined) return {};
+  if (isDate(text, ownMark) || THOUSANDS.test(number)) return {};
 
   const [withPoint, withComma] = [readWith(number, "."), readWith(number, ",")];
   const readings = {

@@ -11,6 +11,9 @@ test.each([
   ["3,45- €", ["-3.45"]],
   ["−3.45", ["-3.45"]],
   ["+7", ["7"]],
+  ["$\t12.50\n\t-3.00\n$\t(4.00\t)", ["12.50", "-3.00", "-4.00"]],
+  ["12.50\tEUR\n3.00-\tEUR", ["12.50", "-3.00"]],
+  ["12.50\n\t3.00\n \t 4.00", ["12.50", "3.00", "4.00"]],
   [".5", ["0.5"]],
   ["$.50", ["0.50"]],
   ["12.", ["12"]],
@@ -48,7 +51,6 @@ test.each([
   "10%",
   "1e5",
   "1.2E+11",
-  "12\t13",
   "12 34",
   "1,23,4",
   "06.01.2027",
@@ -115,6 +117,23 @@ test("padded amounts, and prices that resemble a month, are amounts", () => {
     amounts: ["12.2027", "3.2027", "6.01"],
   });
 });
+
+test.each([
+  ["Debit\tCredit\n12.50\t-\n-\t3.00", 2],
+  [" $12.50 \t $-   \r\n $-   \t $3.00 ", 1],
+  ["–\t3.00", 1],
+  ["12\t13", 1],
+  ["Debit\tCredit\r\n12.50\t\r\n\t100.00\r\n4.30\t", 3],
+  ["12.50\t\n\t100.00", 2],
+  ["\t100.00\n4.30", 2],
+  ["12.50\n\t100.00\n4.30", 3],
+  ["Debit\tCredit\n12.50\n\t100.00", 3],
+])("%j has a second column on line %i", (text, line) =>
+  expect(parsePaste(text, ".")).toMatchObject({
+    reason: "severalColumns",
+    line,
+  }),
+);
 
 test("what is past a limit, or has no digits, is refused with its cause", () => {
   expect(parsePaste("0.1234567890123", ".").reason).toBe("tooManyDigits");

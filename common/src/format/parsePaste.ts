@@ -1,6 +1,7 @@
 import { LIMITS } from "../tape/limits";
 import { FRACTION_DIGITS, toOperand, WHOLE_DIGITS } from "../tape/value";
 import {
+  cellOfNumber,
   type DecimalMark,
   hasAnyDigit,
   readAmount,
@@ -14,7 +15,7 @@ const QUOTED_LENGTH = 40;
 type PasteRefusal =
   | { reason: "noAmount" | "tooManyLines" }
   | {
-      reason: "notAnAmount" | "tooManyDigits" | "ambiguous";
+      reason: "notAnAmount" | "tooManyDigits" | "ambiguous" | "severalColumns";
       /** Counted from 1, blank lines included. */
       line: number;
       text: string;
@@ -40,8 +41,8 @@ const fitsTheTape = (amount: string): boolean => {
 export const parsePaste = (pasted: string, ownMark: string): Paste => {
   const lines = pasted
     .split(LINE_END)
-    .flatMap((text, index) =>
-      hasAnyDigit(text) ? [{ line: index + 1, text: text.trim() }] : [],
+    .flatMap((raw, index) =>
+      hasAnyDigit(raw) ? [{ line: index + 1, raw, text: raw.trim() }] : [],
     );
   if (lines.length === 0) return { reason: "noAmount" };
   if (lines.length > LIMITS.lines) return { reason: "tooManyLines" };
@@ -53,13 +54,22 @@ export const parsePaste = (pasted: string, ownMark: string): Paste => {
   const [mark = ownMark === "," ? "," : "."] = marks;
 
   const amounts: string[] = [];
-  for (const [index, { line, text }] of lines.entries()) {
+  let amountCell: number | undefined;
+  for (const [index, { line, raw, text }] of lines.entries()) {
     const readings: Readings = column[index] ?? {};
     const quote = {
       line,
       text:
         text.length > QUOTED_LENGTH ? `${text.slice(0, QUOTED_LENGTH)}…` : text,
     };
+    // A selection often begins after the first line's indent.
+    if (line > 1 || raw.includes("\t")) {
+      const cell = cellOfNumber(raw);
+      amountCell ??= cell;
+      if (cell === undefined || cell !== amountCell)
+        return { reason: "severalColumns", ...quote };
+    }
+
     const read = readings[mark] ?? readings["."] ?? readings[","];
     if (!read) return { reason: "notAnAmount", ...quote };
 

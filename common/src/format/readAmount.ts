@@ -82,6 +82,17 @@ const isDate = (text: string, ownMark: string): boolean =>
   DAY_AND_MONTH.test(text) ||
   (MONTH_AND_YEAR.test(text) && (ownMark === "," || text.startsWith("0")));
 
+/**
+ * Which tab-separated cell holds the line's number, if only one can. A dash in
+ * another cell may be its sign, or an empty debit or credit.
+ */
+export const cellOfNumber = (line: string): number | undefined => {
+  if (!line.includes("\t")) return 0;
+  const cells = line.split("\t");
+  const filled = cells.filter((cell) => /[\d-]/.test(toAscii(cell)));
+  return filled.length > 1 ? undefined : cells.findIndex(hasAnyDigit);
+};
+
 export const hasAnyDigit = (line: string): boolean => DIGIT.test(line);
 
 /** Reads one line of pasted text. No readings means that it is not an amount. */

@@ -54,6 +54,8 @@ export const tape = {
       'Line {{line}} isn\'t an amount: "{{text}}" has more than 15 whole or 12 decimal digits.',
     ambiguous:
       'Line {{line}} could be read two ways, as the column mixes decimal points and commas: "{{text}}"',
+    severalColumns:
+      'Line {{line}} uses a second column: "{{text}}". Copy one column at a time.',
     unreadable: "Couldn't read the clipboard. Try Ctrl+V or ⌘V.",
     pasted: "Pasted {{lines}} lines",
   },

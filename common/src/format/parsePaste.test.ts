@@ -135,6 +135,31 @@ test.each([
   }),
 );
 
+test.each([
+  "#N/A",
+  "#REF!",
+  "#VALUE!",
+  "#NAME?",
+  "#DIV/0!",
+  "#NV",
+  "#¡VALOR!",
+  "#Н/Д",
+  "####",
+  '"#N/A"',
+  "$\t#N/A",
+])("the error cell %j is a missing amount", (text) =>
+  expect(parsePaste(`12\n${text}\n3`, ".")).toEqual({
+    reason: "errorCell",
+    line: 2,
+    text,
+  }),
+);
+
+test("a heading may begin with #", () =>
+  expect(parsePaste("#\n## Food\n12\n# OF ITEMS\n#taxi\n3", ".")).toEqual({
+    amounts: ["12", "3"],
+  }));
+
 test("what is past a limit, or has no digits, is refused with its cause", () => {
   expect(parsePaste("0.1234567890123", ".").reason).toBe("tooManyDigits");
   expect(parsePaste("1\n".repeat(10_001), ".").reason).toBe("tooManyLines");

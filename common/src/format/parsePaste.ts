@@ -9,13 +9,21 @@ import {
 } from "./readAmount";
 
 const LINE_END = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
+/** `#N/A`, `#REF!` and their translations, or the `####` of a narrow column. */
+const ERROR_CELL =
+  /(?:^|\t)[ "]*#(?:#+|[¡¿]?\p{Lu}[\p{Lu}\d/_.]+[!?]?)[ "]*(?:\t|$)/u;
 const LONGEST_AMOUNT = 200;
 const QUOTED_LENGTH = 40;
 
 type PasteRefusal =
   | { reason: "noAmount" | "tooManyLines" }
   | {
-      reason: "notAnAmount" | "tooManyDigits" | "ambiguous" | "severalColumns";
+      reason:
+        | "notAnAmount"
+        | "tooManyDigits"
+        | "ambiguous"
+        | "severalColumns"
+        | "errorCell";
       /** Counted from 1, blank lines included. */
       line: number;
       text: string;
@@ -42,7 +50,9 @@ export const parsePaste = (pasted: string, ownMark: string): Paste => {
   const lines = pasted
     .split(LINE_END)
     .flatMap((raw, index) =>
-      hasAnyDigit(raw) ? [{ line: index + 1, raw, text: raw.trim() }] : [],
+      hasAnyDigit(raw) || ERROR_CELL.test(raw)
+        ? [{ line: index + 1, raw, text: raw.trim() }]
+        : [],
     );
   if (lines.length === 0) return { reason: "noAmount" };
   if (lines.length > LIMITS.lines) return { reason: "tooManyLines" };
@@ -62,6 +72,8 @@ export const parsePaste = (pasted: string, ownMark: string): Paste => {
       text:
         text.length > QUOTED_LENGTH ? `${text.slice(0, QUOTED_LENGTH)}…` : text,
     };
+    if (ERROR_CELL.test(raw)) return { reason: "errorCell", ...quote };
+
     // A selection often begins after the first line's indent.
     if (line > 1 || raw.includes("\t")) {
       const cell = cellOfNumber(raw);

@@ -56,6 +56,8 @@ export const tape = {
       'Line {{line}} could be read two ways, as the column mixes decimal points and commas: "{{text}}"',
     severalColumns:
       'Line {{line}} uses a second column: "{{text}}". Copy one column at a time.',
+    errorCell:
+      'Line {{line}} has a spreadsheet error in place of an amount: "{{text}}"',
     unreadable: "Couldn't read the clipboard. Try Ctrl+V or ⌘V.",
     pasted: "Pasted {{lines}} lines",
   },

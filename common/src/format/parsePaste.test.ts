@@ -160,6 +160,26 @@ test("a heading may begin with #", () =>
     amounts: ["12", "3"],
   }));
 
+test.each([
+  ["12\n3\nTotal\n15", 4],
+  ["0.10\n0.20\n-----\n\nTotal\n\n$0.3", 7],
+  ["Rent\n500\nFood\n12\n $-  \n-3\nSubtotal\n9", 8],
+  ["Rent\n500\nFood\n12\nTotal\n512", 6],
+])("%j has its total on line %i", (text, line) =>
+  expect(parsePaste(text, ".")).toMatchObject({ reason: "total", line }),
+);
+
+test.each([
+  ["12\n3\n15", 3],
+  ["12\n3\n\n15", 3],
+  ["12\n3\n $-  \n15", 3],
+  ["12\nTaxi\n12", 2],
+  ["12\n3\nTaxi\n15.01", 3],
+  ["Taxi\n7\n".repeat(2) + "Bus\n2\n".repeat(9_998), 10_000],
+])("case %# has no total", (text, count) =>
+  expect(parsePaste(text, ".").amounts).toHaveLength(count),
+);
+
 test("what is past a limit, or has no digits, is refused with its cause", () => {
   expect(parsePaste("0.1234567890123", ".").reason).toBe("tooManyDigits");
   expect(parsePaste("1\n".repeat(10_001), ".").reason).toBe("tooManyLines");

@@ -1,5 +1,11 @@
 import { LIMITS } from "../tape/limits";
-import { FRACTION_DIGITS, toOperand, WHOLE_DIGITS } from "../tape/value";
+import {
+  FRACTION_DIGITS,
+  Sum,
+  toOperand,
+  WHOLE_DIGITS,
+  ZERO,
+} from "../tape/value";
 import {
   cellOfNumber,
   type DecimalMark,
@@ -12,6 +18,8 @@ const LINE_END = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 /** `#N/A`, `#REF!` and their translations, or the `####` of a narrow column. */
 const ERROR_CELL =
   /(?:^|\t)[ "]*#(?:#+|[¡¿]?\p{Lu}[\p{Lu}\d/_.]+[!?]?)[ "]*(?:\t|$)/u;
+/** How accounts write zero: `-`, `$-`. */
+const NIL_CELL = /^[\s\p{Sc}]*[-−–—][\s\p{Sc}]*$/u;
 const LONGEST_AMOUNT = 200;
 const QUOTED_LENGTH = 40;
 
@@ -23,13 +31,63 @@ type PasteRefusal =
         | "tooManyDigits"
         | "ambiguous"
         | "severalColumns"
-        | "errorCell";
+        | "errorCell"
+        | "total";
       /** Counted from 1, blank lines included. */
       line: number;
       text: string;
     };
 
 type Paste = { amounts: string[] } | PasteRefusal;
+
+type PastedLine = {
+  line: number;
+  raw: string;
+  text: string;
+  isUnderHeading: boolean;
+};
+
+/** The lines that should each hold an amount. */
+const linesToRead = (pasted: string): PastedLine[] => {
+  const lines: PastedLine[] = [];
+  let isUnderHeading = false;
+  for (const [index, raw] of pasted.split(LINE_END).entries()) {
+    const text = raw.trim();
+    if (hasAnyDigit(raw) || ERROR_CELL.test(raw)) {
+      lines.push({ line: index + 1, raw, text, isUnderHeading });
+      isUnderHeading = false;
+    } else if (text && !NIL_CELL.test(text)) {
+      isUnderHeading = true;
+    }
+  }
+  return lines;
+};
+
+const quoteOf = ({ line, text }: PastedLine) => ({
+  line,
+  text: text.length > QUOTED_LENGTH ? `${text.slice(0, QUOTED_LENGTH)}…` : text,
+});
+
+/** The first line under a heading that sums the section before it, or all. */
+const findTotal = (
+  lines: readonly PastedLine[],
+  amounts: readonly string[],
+): PastedLine | undefined => {
+  let sumOfAll = ZERO;
+  let sectionStart = 0;
+  return lines.find(({ isUnderHeading }, index) => {
+    if (!isUnderHeading) return false;
+    const amount = amounts[index] ?? "0";
+    const section = amounts.slice(sectionStart, index);
+    const sum = section.reduce((total, each) => Sum.add(total, each), ZERO);
+    sumOfAll = Sum.add(sumOfAll, sum);
+    sectionStart = index;
+    return (
+      (section.length > 1 && sum.eq(amount)) ||
+      (index > 1 && sumOfAll.eq(amount))
+    );
+  });
+};
 
 /** The decimal mark of a line that can be read in only one way. */
 const markShownBy = ({ ".": point, ",": comma }: Readings): DecimalMark[] => {
@@ -47,13 +105,7 @@ const fitsTheTape = (amount: string): boolean => {
  * `1,234` follows the rest of the column, or else the user's own decimal mark.
  */
 export const parsePaste = (pasted: string, ownMark: string): Paste => {
-  const lines = pasted
-    .split(LINE_END)
-    .flatMap((raw, index) =>
-      hasAnyDigit(raw) || ERROR_CELL.test(raw)
-        ? [{ line: index + 1, raw, text: raw.trim() }]
-        : [],
-    );
+  const lines = linesToRead(pasted);
   if (lines.length === 0) return { reason: "noAmount" };
   if (lines.length > LIMITS.lines) return { reason: "tooManyLines" };
 
@@ -65,13 +117,10 @@ export const parsePaste = (pasted: string, ownMark: string): Paste => {
 
   const amounts: string[] = [];
   let amountCell: number | undefined;
-  for (const [index, { line, raw, text }] of lines.entries()) {
+  for (const [index, pastedLine] of lines.entries()) {
+    const { line, raw } = pastedLine;
     const readings: Readings = column[index] ?? {};
-    const quote = {
-      line,
-      text:
-        text.length > QUOTED_LENGTH ? `${text.slice(0, QUOTED_LENGTH)}…` : text,
-    };
+    const quote = quoteOf(pastedLine);
     if (ERROR_CELL.test(raw)) return { reason: "errorCell", ...quote };
 
     // A selection often begins after the first line's indent.
@@ -94,5 +143,6 @@ export const parsePaste = (pasted: string, ownMark: string): Paste => {
     if (!fitsTheTape(amount)) return { reason: "tooManyDigits", ...quote };
     amounts.push(toOperand(amount));
   }
-  return { amounts };
+  const total = findTotal(lines, amounts);
+  return total ? { reason: "total", ...quoteOf(total) } : { amounts };
 };

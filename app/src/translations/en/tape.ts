@@ -58,6 +58,8 @@ export const tape = {
       'Line {{line}} uses a second column: "{{text}}". Copy one column at a time.',
     errorCell:
       'Line {{line}} has a spreadsheet error in place of an amount: "{{text}}"',
+    total:
+      'Line {{line}} looks like the total of the lines above: "{{text}}". Copy the amounts without it.',
     unreadable: "Couldn't read the clipboard. Try Ctrl+V or ⌘V.",
     pasted: "Pasted {{lines}} lines",
   },

@@ -49,7 +49,7 @@ test("groups stay well formed, and an open one has an operator pending", () =>
 
 test("undoing everything restores the start, and redoing it the end", () =>
   check((states) => {
-    const end = states.at(-1);
+    const end = { ...states.at(-1), future: [] };
     let state = end;
     let steps = 0;
     for (; canUndo(state); steps += 1) state = undo(state);

@@ -104,6 +104,26 @@ test.each([
     "1 = 2 = sum undo",
     "start 1, = 1, start 2, = 2",
   ],
+  [
+    "undo of an unchanged edit keeps what can be redone",
+    "1 + 2 + 3 = undo undo tap:1 undo redo redo",
+    "start 1, + 3, + 6, = 6",
+  ],
+  [
+    "redo brings a changed edit back",
+    "1 + 2 + 3 = undo undo tap:1 9 undo redo",
+    "start 9, + 11",
+  ],
+  [
+    "undo of a changed edit keeps what can be redone",
+    "1 + 2 + 3 = undo undo tap:1 9 undo redo C redo redo",
+    "start 1, + 3, + 6, = 6",
+  ],
+  [
+    "a confirmed edit leaves nothing to redo",
+    "1 + 2 + 3 = undo undo tap:1 9 undo redo = redo",
+    "start 9, + 11",
+  ],
   ["an unchanged edit is no step", "1 + 2 = tap:1 = undo", "start 1, + 3"],
 ])("%s", (_name, steps, rows) => expect(rowsAfter(steps)).toBe(rows));
 

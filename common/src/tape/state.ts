@@ -135,18 +135,20 @@ export const commitAppended = (
   return { ...commit(next, append(state.finished, minted)), isCleared: false };
 };
 
+/** Whether there is a draft, and finishing it would change the tape. */
+const hasChanges = ({ draft, finished }: Frame): boolean => {
+  if (!draft) return false;
+  const original = draft.isReplacing && lineAt(finished, draft.index);
+  if (!original) return hasDigits(draft.typed);
+  return hasDigits(draft.typed)
+    ? !isSameLine(original, lineOfDraft(draft))
+    : draft.mode === "entry";
+};
+
 /** Writes the draft onto the tape, as it is previewed. */
 export const commitDraft = (state: TapeState): TapeState => {
-  const { draft, finished } = state;
-  if (!draft) return state;
-
-  const original = draft.isReplacing && lineAt(finished, draft.index);
-  const isUnchanged = original
-    ? hasDigits(draft.typed)
-      ? isSameLine(original, lineOfDraft(draft))
-      : draft.mode === "edit"
-    : !hasDigits(draft.typed);
-  return isUnchanged ? withDraft(state, null) : commit(state, state.tape);
+  if (!state.draft) return state;
+  return hasChanges(state) ? commit(state, state.tape) : withDraft(state, null);
 };
 
 /** Merges the steps taken since `before` into one. */
@@ -163,15 +165,22 @@ export const canRedo = (state: TapeState): boolean =>
 
 /** A draft goes first, then the steps before it. */
 export const undo = (state: TapeState): TapeState => {
+  const future = [...state.future, frameOf(state)];
   if (state.draft) {
-    return { ...withDraft(state, null), future: [frameOf(state)] };
+    const undone = withDraft(state, null);
+    // Redone, an unchanged edit would only stand in the way of the real steps.
+    const isInTheWay =
+      state.draft.mode === "edit" &&
+      !hasChanges(state) &&
+      state.future.length > 0;
+    return isInTheWay ? undone : { ...undone, future };
   }
   const frame = state.past.at(-1);
   if (!frame) return state;
   return {
     ...withFrame(state, frame),
     past: state.past.slice(0, -1),
-    future: [...state.future, frameOf(state)],
+    future,
   };
 };
 

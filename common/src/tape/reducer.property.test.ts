@@ -61,6 +61,15 @@ test("undoing everything restores the start, and redoing it the end", () =>
     expect(saveTape(state)).toEqual(saveTape(end));
   }));
 
+test("a redone draft lies on its own lines, and a redone step can be undone", () =>
+  check((states) => {
+    for (const state of states.filter(canRedo)) {
+      const redone = redo(state);
+      if (redone.draft) expect(redone.finished).toBe(state.finished);
+      else expect(saveTape(undo(redone))).toEqual(saveTape(state));
+    }
+  }));
+
 test("a saved tape loads equal, mid-entry and mid-edit too", () =>
   check((states) => {
     const end = states.at(-1);

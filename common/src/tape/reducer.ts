@@ -6,6 +6,7 @@ import type { Key, Registers } from "./keys";
 import { type Limit, passedLimit } from "./limits";
 import { actOnRow, type RowAction } from "./rowActions";
 import {
+  asDraftStep,
   asOneStep,
   commitAppended,
   type NewLine,
@@ -39,9 +40,11 @@ const paste = (state: TapeState, amounts: readonly string[]): TapeState => {
   if (operand === undefined) return state;
   if (amounts.length === 1) {
     const { draft } = state;
-    return draft?.mode === "edit"
-      ? withDraft(state, { ...withExponentClosed(draft), typed: operand })
-      : recall(state, { operand });
+    const pasted =
+      draft?.mode === "edit"
+        ? withDraft(state, { ...withExponentClosed(draft), typed: operand })
+        : recall(state, { operand });
+    return asDraftStep(state, pasted);
   }
 
   const before = finishDraft(state);

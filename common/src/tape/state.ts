@@ -9,6 +9,8 @@ const UNDO_STEPS = 200;
 export type Frame = {
   readonly finished: Tape;
   readonly draft: Draft | null;
+  /** What each paste into this draft replaced, oldest first. */
+  readonly replaced: readonly Draft[];
   /** The operator of the next line. There is one whenever a group is open. */
   readonly pending: Operator | null;
   /** After C: the display shows 0 and the last total is not carried. */
@@ -34,11 +36,25 @@ const tapeWithDraft = ({ finished, draft }: Frame): Tape => {
   return splice(finished, index, isReplacing ? 1 : 0, rows);
 };
 
-const frameOf = ({ finished, draft, pending, isCleared }: Frame): Frame => ({
+const frameOf = ({
   finished,
   draft,
+  replaced,
   pending,
   isCleared,
+}: Frame): Frame => ({
+  finished,
+  draft,
+  replaced,
+  pending,
+  isCleared,
+});
+
+/** The frame before the latest paste into its draft, or else before the draft. */
+const beforeDraft = (frame: Frame): Frame => ({
+  ...frameOf(frame),
+  draft: frame.replaced.at(-1) ?? null,
+  replaced: frame.replaced.slice(0, -1),
 });
 
 const withFrame = (state: TapeState, frame: Frame): TapeState => ({
@@ -52,12 +68,13 @@ const counterIn = (id = ""): number => (/^\d{1,15}$/.test(id) ? Number(id) : 0);
 /** A tape with no history, ready for the next key. */
 export const startState = (
   lines: readonly Line[] = [],
-  cursor: Partial<Omit<Frame, "finished">> = {},
+  cursor: Partial<Omit<Frame, "finished" | "replaced">> = {},
 ): TapeState => {
   const finished = tapeOf(lines);
   const frame: Frame = {
     finished,
     draft: cursor.draft ?? null,
+    replaced: [],
     pending: hasOpenGroup(finished) ? (cursor.pending ?? "+") : null,
     isCleared: cursor.isCleared ?? false,
   };
@@ -95,7 +112,11 @@ export const withDraft = (
   state: TapeState,
   draft: Draft | null,
 ): TapeState => ({
-  ...withFrame(state, { ...frameOf(state), draft }),
+  ...withFrame(state, {
+    ...frameOf(state),
+    draft,
+    replaced: draft ? state.replaced : [],
+  }),
   future: draft?.mode === "entry" ? [] : state.future,
 });
 
@@ -119,10 +140,12 @@ export const commit = (state: TapeState, finished: Tape): TapeState => ({
   finished,
   tape: finished,
   draft: null,
+  replaced: [],
   pending: hasOpenGroup(finished) ? (state.pending ?? "+") : null,
   past: [
     ...state.past.slice(1 - UNDO_STEPS),
-    { ...frameOf(state), draft: null },
+    // A confirmed edit is one step, whatever was pasted into it.
+    beforeDraft(state.draft?.mode === "edit" ? withDraft(state, null) : state),
   ],
   future: [],
 });
@@ -151,6 +174,16 @@ export const commitDraft = (state: TapeState): TapeState => {
   return hasChanges(state) ? commit(state, state.tape) : withDraft(state, null);
 };
 
+/** Lets undo return to the draft of `before`, which `after` has overwritten. */
+export const asDraftStep = (before: TapeState, after: TapeState): TapeState =>
+  before.draft && hasChanges(before)
+    ? {
+        ...after,
+        replaced: [...before.replaced.slice(1 - UNDO_STEPS), before.draft],
+        future: [],
+      }
+    : after;
+
 /** Merges the steps taken since `before` into one. */
 export const asOneStep = (before: TapeState, after: TapeState): TapeState =>
   after.finished === before.finished
@@ -160,17 +193,24 @@ export const asOneStep = (before: TapeState, after: TapeState): TapeState =>
 export const canUndo = (state: TapeState): boolean =>
   state.draft !== null || state.past.length > 0;
 
-export const canRedo = (state: TapeState): boolean =>
-  state.future.length > 0 && state.draft === null;
+/**
+ * Typing an entry empties `future`. An edit keeps it for when it is cancelled,
+ * and until then only redoes a paste that was undone in it.
+ */
+export const canRedo = ({ draft, future }: TapeState): boolean =>
+  draft?.mode === "edit"
+    ? future.at(-1)?.replaced.at(-1) === draft
+    : future.length > 0;
 
 /** A draft goes first, then the steps before it. */
 export const undo = (state: TapeState): TapeState => {
   const future = [...state.future, frameOf(state)];
   if (state.draft) {
-    const undone = withDraft(state, null);
+    const undone = withFrame(state, beforeDraft(state));
     // Redone, an unchanged edit would only stand in the way of the real steps.
     const isInTheWay =
       state.draft.mode === "edit" &&
+      !undone.draft &&
       !hasChanges(state) &&
       state.future.length > 0;
     return isInTheWay ? undone : { ...undone, future };

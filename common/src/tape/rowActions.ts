@@ -10,12 +10,12 @@ import { ERROR } from "./value";
 export const ROW_VERBS = [
   "tap",
   "carry",
-  "reuse",
+  "reuse", // Duplicate result: the row's result becomes the entry.
   "insert",
   "update",
   "duplicate",
   "delete",
-  "drop",
+  "drop", // Delete calculation: the row's whole group goes.
 ] as const;
 
 export type RowAction = { index: number } & (

@@ -9,7 +9,7 @@ type DialogProps = {
   title: string;
   actions: ReactNode;
   onDismiss: () => void;
-  isDismissedByScrim?: boolean;
+  hasChanges?: boolean;
   children: ReactNode;
 };
 

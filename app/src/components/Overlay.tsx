@@ -1,3 +1,4 @@
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { type FC, type ReactNode, useEffect } from "react";
 import { Pressable, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
@@ -15,20 +16,15 @@ const FADE = FadeIn.duration(200);
 type OverlayProps = {
   isAtBottom?: boolean;
   onDismiss: () => void;
-  /** False where a stray tap outside would lose what was typed. */
-  isDismissedByScrim?: boolean;
+  /** It holds typed text or a choice that closing would lose. */
+  hasChanges?: boolean;
   children: ReactNode;
 };
 
-/**
- * A layer above the screen and the keyboard, open while it is mounted. It is no
- * native modal, as iOS can't present the share sheet from one that is closing.
- * Its children are drawn outside the navigator, so they can't use its hooks.
- */
-export const Overlay: FC<OverlayProps> = ({
+const Layer: FC<OverlayProps> = ({
   isAtBottom = false,
   onDismiss,
-  isDismissedByScrim = true,
+  hasChanges = false,
   children,
 }) => {
   const styles = useOverlayStyles();
@@ -49,7 +45,7 @@ export const Overlay: FC<OverlayProps> = ({
             role="button"
             tabIndex={-1}
             aria-label={t("general.close")}
-            disabled={!isDismissedByScrim}
+            disabled={hasChanges}
             onPress={onDismiss}
             style={styles.outside}
             testID="scrim"
@@ -59,4 +55,22 @@ export const Overlay: FC<OverlayProps> = ({
       </KeyboardAvoidingView>
     </Portal>
   );
+};
+
+/**
+ * A layer above the screen and the keyboard, open while it is mounted. It is no
+ * native modal, as iOS can't present the share sheet from one that is closing.
+ * Its children are drawn outside the navigator, so they can't use its hooks.
+ */
+export const Overlay: FC<OverlayProps> = (props) => {
+  const { hasChanges, onDismiss } = props;
+  const navigation = useNavigation();
+
+  // A link can open another screen at any moment. Changes wait for the return.
+  useEffect(
+    () => (hasChanges ? undefined : navigation.addListener("blur", onDismiss)),
+    [navigation, hasChanges, onDismiss],
+  );
+
+  return useIsFocused() ? <Layer {...props} /> : null;
 };

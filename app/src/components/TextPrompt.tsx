@@ -38,7 +38,7 @@ export const TextPrompt: FC<TextPromptProps> = ({
     <Dialog
       title={title}
       onDismiss={onDismiss}
-      isDismissedByScrim={text === initialText}
+      hasChanges={text !== initialText}
       actions={
         <>
           <ActionButton onPress={onDismiss}>{t("general.cancel")}</ActionButton>
@@ -59,7 +59,7 @@ export const TextPrompt: FC<TextPromptProps> = ({
         mode="outlined"
         label={label}
         aria-label={label}
-        defaultValue={initialText}
+        defaultValue={text}
         maxLength={maxLength}
         multiline={isMultiline}
         numberOfLines={isMultiline ? 3 : 1}

@@ -104,7 +104,7 @@ export const AccentDialog: FC<AccentDialogProps> = ({
     <Dialog
       title={t("settings.picker.title")}
       onDismiss={onDismiss}
-      isDismissedByScrim={accent === initialColour}
+      hasChanges={accent !== initialColour}
       actions={
         <>
           <ActionButton onPress={onDismiss}>{t("general.cancel")}</ActionButton>
@@ -119,7 +119,7 @@ export const AccentDialog: FC<AccentDialogProps> = ({
         </>
       }
     >
-      <Picker initialColour={initialColour} onChange={setAccent} />
+      <Picker initialColour={accent ?? initialColour} onChange={setAccent} />
     </Dialog>
   );
 };

@@ -1,6 +1,5 @@
 import { sheetText } from "@paper-tape/common/share/text";
-import { useFocusEffect } from "@react-navigation/native";
-import { type FC, useCallback, useState } from "react";
+import { type FC, useState } from "react";
 
 import { ActionMenu, type MenuAction } from "@/components/ActionMenu";
 import { IconAction } from "@/components/IconAction";
@@ -39,7 +38,7 @@ export const ShareButton: FC<ShareButtonProps> = ({ sheet }) => {
   const format = useNumberFormat();
   const [open, setOpen] = useState<Way | "menu" | null>(null);
 
-  const handleDismiss = useCallback(() => setOpen(null), []);
+  const handleDismiss = (): void => setOpen(null);
 
   const withText = (send: (text: string, name: string) => unknown): void => {
     const { name, state } = sheet.getState();
@@ -80,9 +79,6 @@ export const ShareButton: FC<ShareButtonProps> = ({ sheet }) => {
       onPress: () => withText(sendTextFile),
     },
   ];
-
-  // A link can bring up another screen at any moment.
-  useFocusEffect(useCallback(() => handleDismiss, [handleDismiss]));
 
   return (
     <>

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { BackHandler, Linking } from "react-native";
+import { Alert, BackHandler, Linking } from "react-native";
 
 import { useOverlays } from "@/state/overlays";
 import { launch, press, resultOfRow, settle, type } from "@/testing/phone";
@@ -8,6 +8,7 @@ const HIDDEN = { includeHiddenElements: true };
 const backListeners = new Set();
 
 beforeEach(async () => {
+  jest.spyOn(Alert, "alert").mockReset();
   jest.spyOn(BackHandler, "addEventListener").mockImplementation((_, back) => {
     backListeners.add(back);
     return { remove: () => backListeners.delete(back) };
@@ -60,4 +61,29 @@ test("a prompt with typed text waits behind the screen that a link opens", async
   expect(screen.getByTestId("prompt-input")).toHaveDisplayValue("March");
   await press("prompt-save");
   expect(screen.getByTestId("sheet-name")).toHaveTextContent("March");
+});
+
+test("Back closes an untouched prompt without a question", async () => {
+  await press("sheet-name");
+  await pressBack();
+  expect(Alert.alert).not.toHaveBeenCalled();
+  expect(screen.getByTestId("sheet-name")).toBeOnTheScreen();
+});
+
+test.each([
+  ["Back", pressBack],
+  [
+    "VoiceOver's escape",
+    () => fireEvent(screen.getByTestId("prompt-input"), "accessibilityEscape"),
+  ],
+])("%s asks before it discards typed text", async (_name, leave) => {
+  await typeName("March");
+  await leave();
+  await settle();
+  expect(screen.getByTestId("prompt-input")).toHaveDisplayValue("March");
+
+  const [, , buttons] = Alert.alert.mock.lastCall;
+  act(() => buttons.find(({ text }) => text === "Discard").onPress());
+  await settle();
+  expect(screen.getByTestId("sheet-name")).toHaveTextContent("Untitled");
 });

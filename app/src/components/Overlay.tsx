@@ -5,6 +5,7 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { Portal } from "react-native-paper";
 import Animated, { FadeIn } from "react-native-reanimated";
 
+import { confirmDiscard } from "@/device/confirmDiscard";
 import { useEscapeKey } from "@/device/useEscapeKey";
 import { countOverlay } from "@/state/overlays";
 import { t } from "@/translations/t";
@@ -29,7 +30,10 @@ const Layer: FC<OverlayProps> = ({
 }) => {
   const styles = useOverlayStyles();
 
-  useEscapeKey(onDismiss);
+  const handleEscape = (): void =>
+    hasChanges ? confirmDiscard(onDismiss) : onDismiss();
+
+  useEscapeKey(handleEscape);
   useEffect(() => countOverlay(), []);
 
   return (
@@ -38,7 +42,7 @@ const Layer: FC<OverlayProps> = ({
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View
           accessibilityViewIsModal
-          onAccessibilityEscape={onDismiss}
+          onAccessibilityEscape={handleEscape}
           style={[styles.stage, isAtBottom && styles.bottomStage]}
         >
           <Pressable

@@ -1,0 +1,2 @@
+/** In a browser Escape means Cancel, and needs no question. */
+export const confirmDiscard = (onDiscard: () => void): void => onDiscard();

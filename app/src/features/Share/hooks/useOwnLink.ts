@@ -49,8 +49,11 @@ export const useOwnLink = (
 
   const check = useQuery({
     queryKey: ["check", linkId, sheet.base?.version],
-    queryFn: async () =>
-      linkId ? digestOf((await getLink(linkId)).snapshot) : reachRelay(),
+    queryFn: async () => {
+      if (!linkId) return reachRelay();
+      const { snapshot } = await getLink(linkId);
+      return { digest: digestOf(snapshot), format: snapshot.format };
+    },
   });
 
   const action = useLinkAction(store, async (name: LinkAction) => {
@@ -67,10 +70,15 @@ export const useOwnLink = (
 
   // After an action that went through, the check is older news.
   const hasSaved = action.isSuccess && !action.data;
-  const theirs = check.data ?? (hasSaved ? sheet.base?.digest : undefined);
+  const digest =
+    check.data?.digest ?? (hasSaved ? sheet.base?.digest : undefined);
+  const theirFormat = check.data?.format ?? format;
   const status = useMemo(
-    () => (theirs ? statusOf(sheet, format, theirs) : undefined),
-    [sheet, format, theirs],
+    () =>
+      digest
+        ? statusOf(sheet, format, { digest, format: theirFormat })
+        : undefined,
+    [sheet, format, digest, theirFormat],
   );
 
   const error = action.isIdle ? check.error : action.error;

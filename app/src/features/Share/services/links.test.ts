@@ -13,7 +13,8 @@ import { callRelay, FAULTS, network } from "../testing/network";
 import { openDraft } from "./drafts";
 import { createLink, stopLink } from "./ownLink";
 import { getLink } from "./relay";
-import { loadFromLink, saveToLink } from "./sync";
+import { digestOf } from "./snapshots";
+import { loadFromLink, saveToLink, statusOf } from "./sync";
 
 const OFFLINE = "You're offline — links need a connection.";
 const UNAVAILABLE = /isn't answering properly/;
@@ -204,6 +205,38 @@ describe("with a second editor", () => {
     const theirs = await getLink(link.linkId);
     expect(await loadFromLink(sheet, DEFAULT_FORMAT, theirs)).toBeUndefined();
     expect(operandsOf(sheet)).toEqual(operandsOf(draft));
+  });
+
+  describe("after the owner's number format has changed", () => {
+    const format = { ...DEFAULT_FORMAT, decimals: 4 };
+    const load = async (sheet) => {
+      const theirs = await getLink(sheet.getState().link.linkId);
+      const { snapshot } = theirs;
+      const held = { digest: digestOf(snapshot), format: snapshot.format };
+      const status = statusOf(sheet.getState(), format, held);
+      return { status, copy: await loadFromLink(sheet, format, theirs) };
+    };
+
+    test("each load of their changes makes no copy", async () => {
+      const { sheet, link, draft } = await editedElsewhere();
+      expect(await load(sheet)).toEqual({ status: "ahead" });
+      typeOn(draft, "2 =");
+      await update(draft, link);
+      expect(await load(sheet)).toEqual({ status: "ahead" });
+      expect(operandsOf(sheet)).toEqual(operandsOf(draft));
+    });
+
+    test.each([
+      ["line", (sheet) => typeOn(sheet, "2 =")],
+      ["name", (sheet) => sheet.setState({ name: "April" })],
+    ])("an unshared %s is still kept in a copy", async (_name, change) => {
+      const { sheet } = await editedElsewhere();
+      change(sheet);
+      const mine = operandsOf(sheet);
+      const { status, copy } = await load(sheet);
+      expect(status).toBe("diverged");
+      expect(operandsOf(copy)).toEqual(mine);
+    });
   });
 
   test("nothing is replaced while the copy can't be stored", async () => {

@@ -37,16 +37,24 @@ export const noteAnswer = (
 const isOwn = ({ base, unanswered }: Sheet, digest: string): boolean =>
   digest === base?.digest || Boolean(unanswered?.includes(digest));
 
-/** `theirs` is the digest of what the link holds. */
+/**
+ * Whether the name or lines differ from the base. Its digest covers a format
+ * too, which is a setting and no work to keep, so each likely one is tried.
+ */
+const hasUnshared = (sheet: Sheet, formats: NumberFormat[]): boolean =>
+  formats.every(
+    (format) => digestOf(snapshotOf(sheet, format)) !== sheet.base?.digest,
+  );
+
+/** `theirs` describes what the link holds. */
 export const statusOf = (
   sheet: Sheet,
   format: NumberFormat,
-  theirs: string,
+  theirs: { digest: string; format: NumberFormat },
 ): LinkStatus => {
-  const ours = digestOf(snapshotOf(sheet, format));
-  if (ours === theirs) return "current";
-  if (isOwn(sheet, theirs)) return "behind";
-  return ours === sheet.base?.digest ? "ahead" : "diverged";
+  if (digestOf(snapshotOf(sheet, format)) === theirs.digest) return "current";
+  if (isOwn(sheet, theirs.digest)) return "behind";
+  return hasUnshared(sheet, [theirs.format, format]) ? "diverged" : "ahead";
 };
 
 /** Sends the sheet to its link. Resolves to the other version on a conflict. */
@@ -110,9 +118,9 @@ export const loadFromLink = async (
   isCopyWanted = false,
 ): Promise<SheetStore | undefined> => {
   const before = sheet.getState();
-  const hasUnshared =
-    digestOf(snapshotOf(before, format)) !== before.base?.digest;
-  const copy = hasUnshared || isCopyWanted ? await keepCopy(sheet) : undefined;
+  const needsCopy =
+    isCopyWanted || hasUnshared(before, [theirs.snapshot.format, format]);
+  const copy = needsCopy ? await keepCopy(sheet) : undefined;
   // Whatever was typed meanwhile is in no copy yet.
   if (sheet.getState().state.tape !== before.state.tape)
     return loadFromLink(sheet, format, theirs);

@@ -59,6 +59,13 @@ test("a carried total stays as it was when its source changes", async () => {
   expect(resultOfRow(4)).toHaveTextContent("22.00");
 });
 
+test("the screens keep one native parent, with or without a menu over them", async () => {
+  await launch();
+  expect(screen.UNSAFE_getByProps({ inert: false }).props.collapsable).toBe(
+    false,
+  );
+});
+
 test.each([
   [null, "Subtotal"],
   ["papertape://settings", "Number format"],

@@ -43,8 +43,9 @@ export const Navigator: FC<NavigatorProps> = ({ resumed }) => {
 
   // `inert` keeps a browser's Tab key out of what a dialog covers.
   const covered = { "aria-hidden": isCovered, inert: isCovered };
+  // Flattened until it is covered, this view would reparent the native stack.
   return (
-    <View {...covered} style={StyleSheet.absoluteFill}>
+    <View {...covered} collapsable={false} style={StyleSheet.absoluteFill}>
       {navigation}
     </View>
   );

@@ -2,12 +2,14 @@ import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
 import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
 import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
+import { Platform } from "react-native";
 
 /** A weight is a family of its own: Android can't pick one from a loaded font. */
 export const FONTS = {
   regular: "Inter_400Regular",
   semibold: "Inter_600SemiBold",
   bold: "Inter_700Bold",
+  monospace: Platform.OS === "ios" ? "Menlo" : "monospace",
 } as const;
 
 export const FONT_ASSETS = {

@@ -2,7 +2,7 @@ import { DEFAULT_FORMAT } from "@paper-tape/common/format/formatNumber";
 import { linesAfter } from "@paper-tape/common/testing/steps";
 import { act, screen } from "@testing-library/react-native";
 import Constants from "expo-constants";
-import { Linking, Share } from "react-native";
+import { Linking, Platform, Share } from "react-native";
 
 import { relayAddress } from "@/device/relayAddress";
 import { useCards } from "@/state/sheets/cards";
@@ -81,6 +81,14 @@ test("a link is made, and goes to the share sheet without a token", async () => 
     `${network.relay.url}/s/${[...network.made][0]}`,
   );
   expect(screen.getByText("The link is up to date.")).toBeOnTheScreen();
+});
+
+test("a link is set in a font that leaves the x of 9x7 alone", async () => {
+  await openLinkDialog();
+  await pressAndWait("link-create");
+  expect(screen.getByTestId("link-url")).toHaveStyle({
+    fontFamily: { ios: "Menlo", android: "monospace" }[Platform.OS],
+  });
 });
 
 test("offline, the dialog says so at once, and works once back online", async () => {

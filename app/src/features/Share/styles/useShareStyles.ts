@@ -17,7 +17,7 @@ export const useShareStyles = createStyleHook(
       borderColor: colors.border,
       backgroundColor: colors.page,
       // Inter would show the x of "9x7" as a multiplication sign.
-      fontVariant: ["no-contextual"],
+      fontFamily: FONTS.monospace,
     },
     choice: {
       minHeight: 44,

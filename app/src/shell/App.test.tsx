@@ -1,11 +1,13 @@
 import { screen } from "@testing-library/react-native";
-import { Linking } from "react-native";
+import { AppState, Linking } from "react-native";
 
+import { disk } from "@/testing/fakeStorage";
 import {
   launch,
   press,
   resultOfRow,
   rowAction,
+  settle,
   tapRow,
   type,
 } from "@/testing/phone";
@@ -64,6 +66,17 @@ test("the screens keep one native parent, with or without a menu over them", asy
   expect(screen.UNSAFE_getByProps({ inert: false }).props.collapsable).toBe(
     false,
   );
+});
+
+test("a return to the app reads no sheet again", async () => {
+  AppState.addEventListener.mockClear();
+  await openNewSheet();
+  const keys = [];
+  disk.intercept = (call, _name, [key]) => (keys.push(key), call());
+  for (const [event, listener] of AppState.addEventListener.mock.calls)
+    if (event === "change") listener("active");
+  await settle();
+  expect(keys.join()).not.toContain("paper-tape/sheet/");
 });
 
 test.each([

@@ -1,16 +1,16 @@
 import { useEffect } from "react";
-import { AppState } from "react-native";
+import { AppState, Platform } from "react-native";
 
 import { loadState } from "@/state/load";
 import { flushWrites } from "@/state/writeQueue";
 
-/** Saves on leaving, and on return picks up what another tab has stored. */
+/** Saves on leaving, and in a browser picks up what another tab has stored. */
 export const useLifecycle = (): void => {
   useEffect(() => {
     const subscription = AppState.addEventListener("change", (status) => {
+      if (status !== "active") void flushWrites();
       // If the reading fails, what is in memory stays good.
-      if (status === "active") loadState().catch(() => undefined);
-      else void flushWrites();
+      else if (Platform.OS === "web") loadState().catch(() => undefined);
     });
     return () => subscription.remove();
   }, []);

@@ -26,6 +26,8 @@ export const sheets = {
   unreadable: "Unreadable sheet",
   unreadableHint:
     "It is damaged, or was saved by a newer version of the app. It is kept as it is.",
+  deleteUnreadable: "Delete this sheet",
+  unreadableLink: "If it was shared by link, the link stays online.",
   missing: "This sheet isn't on this device",
   missingHint: "It may have been deleted.",
   forked:

@@ -4,10 +4,9 @@ import { Icon, Text } from "react-native-paper";
 import { useStore } from "zustand";
 
 import { useLook } from "@/context/ThemeContext";
-import {
-  DeleteSheetDialog,
-  type DeleteSheetDialogProps,
-} from "@/features/Sheets/components/DeleteSheetDialog";
+import { DeleteSheetDialog } from "@/features/Sheets/components/DeleteSheetDialog";
+import { deleteSheet } from "@/state/sheets/library";
+import type { SheetStore } from "@/state/sheets/sheet";
 import { t } from "@/translations/t";
 
 import { useLinkAction } from "../hooks/useLinkAction";
@@ -15,8 +14,13 @@ import { stopLink } from "../services/ownLink";
 import { useShareStyles } from "../styles/useShareStyles";
 import { Problem } from "./Problem";
 
+type DeleteLinkedSheetDialogProps = {
+  sheet: SheetStore;
+  onDismiss: () => void;
+};
+
 /** The only token that stops a link goes with its sheet, so this offers to. */
-export const DeleteLinkedSheetDialog: FC<DeleteSheetDialogProps> = ({
+export const DeleteLinkedSheetDialog: FC<DeleteLinkedSheetDialogProps> = ({
   sheet,
   onDismiss,
 }) => {
@@ -32,12 +36,16 @@ export const DeleteLinkedSheetDialog: FC<DeleteSheetDialogProps> = ({
       () => false,
     );
 
-  if (!hasLink)
-    return <DeleteSheetDialog sheet={sheet} onDismiss={onDismiss} />;
+  const deletion = {
+    name: sheet.getState().name,
+    onDelete: () => deleteSheet(sheet.getState().id),
+    onDismiss,
+  };
+
+  if (!hasLink) return <DeleteSheetDialog {...deletion} />;
   return (
     <DeleteSheetDialog
-      sheet={sheet}
-      onDismiss={onDismiss}
+      {...deletion}
       beforeDelete={shouldStop ? handleStop : undefined}
     >
       <Pressable

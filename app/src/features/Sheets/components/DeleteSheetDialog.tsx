@@ -5,12 +5,11 @@ import { ActionButton } from "@/components/ActionButton";
 import { Dialog } from "@/components/Dialog";
 import { useLook } from "@/context/ThemeContext";
 import { showNotice } from "@/state/notices";
-import { deleteSheet } from "@/state/sheets/library";
-import type { SheetStore } from "@/state/sheets/sheet";
 import { t } from "@/translations/t";
 
-export type DeleteSheetDialogProps = {
-  sheet: SheetStore;
+type DeleteSheetDialogProps = {
+  name: string;
+  onDelete: () => Promise<void>;
   onDismiss: () => void;
   /** Runs first. If it resolves to false, the sheet and the dialog stay. */
   beforeDelete?: () => Promise<boolean>;
@@ -18,7 +17,8 @@ export type DeleteSheetDialogProps = {
 };
 
 export const DeleteSheetDialog: FC<DeleteSheetDialogProps> = ({
-  sheet,
+  name,
+  onDelete,
   onDismiss,
   beforeDelete,
   children,
@@ -30,7 +30,7 @@ export const DeleteSheetDialog: FC<DeleteSheetDialogProps> = ({
     setIsBusy(true);
     try {
       if (beforeDelete && !(await beforeDelete())) return;
-      await deleteSheet(sheet.getState().id);
+      await onDelete();
       onDismiss();
     } catch {
       showNotice(t("sheets.deleteFailed"));
@@ -41,7 +41,7 @@ export const DeleteSheetDialog: FC<DeleteSheetDialogProps> = ({
 
   return (
     <Dialog
-      title={t("sheets.deleteTitle", { name: sheet.getState().name })}
+      title={t("sheets.deleteTitle", { name })}
       onDismiss={onDismiss}
       actions={
         <>

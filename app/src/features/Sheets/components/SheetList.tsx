@@ -11,11 +11,16 @@ import { UnreadableCard } from "./UnreadableCard";
 type CardHandlers = {
   onOpen: (card: ReadableCard) => void;
   onMenu: (card: ReadableCard) => void;
+  onDeleteUnreadable: (id: string) => void;
 };
 
 type ListedSheetProps = CardHandlers & { id: string };
 
-const ListedSheet: FC<ListedSheetProps> = ({ id, ...handlers }) => {
+const ListedSheet: FC<ListedSheetProps> = ({
+  id,
+  onDeleteUnreadable,
+  ...handlers
+}) => {
   const card = useCards((state) => state.cards[id]);
 
   useEffect(() => {
@@ -23,7 +28,8 @@ const ListedSheet: FC<ListedSheetProps> = ({ id, ...handlers }) => {
   }, [id]);
 
   if (!card) return null;
-  if (card.kind === "unreadable") return <UnreadableCard />;
+  if (card.kind === "unreadable")
+    return <UnreadableCard onDelete={() => onDeleteUnreadable(id)} />;
   return <SheetCard card={card} {...handlers} />;
 };
 

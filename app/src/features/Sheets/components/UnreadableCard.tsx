@@ -2,13 +2,16 @@ import type { FC } from "react";
 import { Text, View } from "react-native";
 import { Icon } from "react-native-paper";
 
+import { IconAction } from "@/components/IconAction";
 import { OutlinedCard } from "@/components/OutlinedCard";
 import { useLook } from "@/context/ThemeContext";
 import { t } from "@/translations/t";
 
 import { useSheetsStyles } from "../styles/useSheetsStyles";
 
-export const UnreadableCard: FC = () => {
+type UnreadableCardProps = { onDelete: () => void };
+
+export const UnreadableCard: FC<UnreadableCardProps> = ({ onDelete }) => {
   const styles = useSheetsStyles();
   const { colors } = useLook();
 
@@ -25,6 +28,14 @@ export const UnreadableCard: FC = () => {
         </View>
         <Text style={styles.detail}>{t("sheets.unreadableHint")}</Text>
       </OutlinedCard>
+      <View style={styles.more}>
+        <IconAction
+          icon="trash-can-outline"
+          label={t("sheets.deleteUnreadable")}
+          onPress={onDelete}
+          testID="unreadable-delete"
+        />
+      </View>
     </View>
   );
 };

@@ -1,7 +1,7 @@
 import { useFocusEffect, useNavigation } from "@react-navigation/native";
 import { type FC, useCallback, useState } from "react";
 import { View } from "react-native";
-import { FAB } from "react-native-paper";
+import { FAB, Text } from "react-native-paper";
 
 import { ActionButton } from "@/components/ActionButton";
 import { ActionMenu, type MenuAction } from "@/components/ActionMenu";
@@ -13,19 +13,23 @@ import { usePlace } from "@/state/place";
 import { canAddSheet } from "@/state/pro";
 import { duplicateSheet } from "@/state/sheets/actions";
 import type { ReadableCard } from "@/state/sheets/cards";
-import { createSheet, loadSheet } from "@/state/sheets/library";
+import { createSheet, deleteSheet, loadSheet } from "@/state/sheets/library";
 import type { SheetStore } from "@/state/sheets/sheet";
 import { t } from "@/translations/t";
 
-import type { DeleteSheetDialogProps } from "../components/DeleteSheetDialog";
+import { DeleteSheetDialog } from "../components/DeleteSheetDialog";
 import { RenameSheetDialog } from "../components/RenameSheetDialog";
 import { SheetList } from "../components/SheetList";
 import { useListedIds } from "../hooks/useListedIds";
 import { useSheetsStyles } from "../styles/useSheetsStyles";
 
-type OpenOverlay = { kind: "menu" | "rename" | "delete"; sheet: SheetStore };
+type OpenOverlay =
+  | { kind: "menu" | "rename" | "delete"; sheet: SheetStore }
+  | { kind: "deleteUnreadable"; id: string };
 
-type SheetsScreenProps = { DeleteDialog: FC<DeleteSheetDialogProps> };
+type SheetsScreenProps = {
+  DeleteDialog: FC<{ sheet: SheetStore; onDismiss: () => void }>;
+};
 
 export const SheetsScreen: FC<SheetsScreenProps> = ({ DeleteDialog }) => {
   const styles = useSheetsStyles();
@@ -50,6 +54,11 @@ export const SheetsScreen: FC<SheetsScreenProps> = ({ DeleteDialog }) => {
   const handleMenu = useCallback(async ({ id }: ReadableCard) => {
     const sheet = await loadSheet(id);
     if (sheet) setOverlay({ kind: "menu", sheet });
+  }, []);
+
+  const handleDeleteUnreadable = useCallback(async (id: string) => {
+    // Storage may have failed only for a while.
+    if (!(await loadSheet(id))) setOverlay({ kind: "deleteUnreadable", id });
   }, []);
 
   const actionsFor = (sheet: SheetStore): MenuAction[] => [
@@ -110,7 +119,12 @@ export const SheetsScreen: FC<SheetsScreenProps> = ({ DeleteDialog }) => {
           </MessageCard>
         ) : (
           <>
-            <SheetList ids={ids} onOpen={handleOpen} onMenu={handleMenu} />
+            <SheetList
+              ids={ids}
+              onOpen={handleOpen}
+              onMenu={handleMenu}
+              onDeleteUnreadable={handleDeleteUnreadable}
+            />
             <FAB
               icon="plus"
               label={t("sheets.new")}
@@ -133,6 +147,15 @@ export const SheetsScreen: FC<SheetsScreenProps> = ({ DeleteDialog }) => {
       )}
       {overlay?.kind === "delete" && (
         <DeleteDialog sheet={overlay.sheet} onDismiss={handleDismiss} />
+      )}
+      {overlay?.kind === "deleteUnreadable" && (
+        <DeleteSheetDialog
+          name={t("sheets.unreadable")}
+          onDelete={() => deleteSheet(overlay.id)}
+          onDismiss={handleDismiss}
+        >
+          <Text variant="bodyLarge">{t("sheets.unreadableLink")}</Text>
+        </DeleteSheetDialog>
       )}
     </Screen>
   );

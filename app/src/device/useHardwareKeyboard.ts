@@ -1,7 +1,6 @@
 import { isRunningInExpoGo } from "expo";
 import type * as KeyEvents from "expo-key-event";
 
-import { readClipboard } from "./clipboard";
 import type { KeyboardHandlers } from "./keystroke";
 
 /** Expo Go lacks the native module, and importing it there throws. */
@@ -28,22 +27,12 @@ export const useHardwareKeyboard = (
   handlers: KeyboardHandlers | null,
 ): void => {
   useKeyEventListener(
-    (event) => {
-      if (!handlers) return;
-      const key = keyOf(event);
-      const hasCommand = Boolean(event.ctrlKey || event.metaKey);
-      if (hasCommand && key.toLowerCase() === "v") {
-        void readClipboard()
-          .catch(() => "")
-          .then(handlers.onPaste);
-      } else {
-        handlers.onStroke({
-          key,
-          hasCommand,
-          hasShift: Boolean(event.shiftKey),
-        });
-      }
-    },
+    (event) =>
+      handlers?.onStroke({
+        key: keyOf(event),
+        hasCommand: Boolean(event.ctrlKey || event.metaKey),
+        hasShift: Boolean(event.shiftKey),
+      }),
     {
       listenOnMount: handlers !== null,
       captureModifiers: true,

@@ -1,12 +1,13 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useMemo } from "react";
+import { Platform } from "react-native";
 
 import type { KeyboardHandlers } from "@/device/keystroke";
 import { useHardwareKeyboard } from "@/device/useHardwareKeyboard";
 import { useOverlays } from "@/state/overlays";
 
 import { actionOfStroke } from "../services/keystrokes";
-import { pasteText } from "../services/paste";
+import { pasteFromClipboard, pasteText } from "../services/paste";
 import type { TapeControl } from "./useTape";
 
 /** Gives the hardware keyboard to the tape while nothing covers it. */
@@ -17,6 +18,9 @@ export const useTapeKeyboard = (control: TapeControl): void => {
   const handlers = useMemo(
     (): KeyboardHandlers => ({
       onStroke: (stroke) => {
+        const isPaste = stroke.hasCommand && stroke.key.toLowerCase() === "v";
+        // A browser follows the stroke with the text, through `onPaste`.
+        if (isPaste && Platform.OS !== "web") void pasteFromClipboard(control);
         const action = actionOfStroke(stroke);
         if (action) control.dispatch(action);
         return action !== undefined;

@@ -1,8 +1,11 @@
 import { type Key, START_REGISTERS } from "../tape/keys";
+import { LIMITS } from "../tape/limits";
 import { reduce } from "../tape/reducer";
 import { totalOf } from "../tape/results";
+import { rowCountOf } from "../tape/state";
 import { linesOf, sizeOf } from "../tape/tape";
 import {
+  fixedLinesOf,
   type FoundState,
   newWidgetState,
   type Receipt,
@@ -23,15 +26,14 @@ const lineCountOf = ({ pendingLines, open }: WidgetState): number =>
 
 export const pressKey = (state: WidgetState, key: Key): WidgetState => {
   const before = tapeStateOf(state);
-  const { state: after, passedLimit } = reduce(
-    before,
-    { type: "key", key },
-    START_REGISTERS,
-  );
-  if (passedLimit) return { ...state, isFull: true };
+  const after = reduce(before, { type: "key", key }, START_REGISTERS).state;
 
-  const above = sizeOf(before.finished) - state.open.lines.length;
-  const lines = linesOf(after.finished).slice(above);
+  const fixed = fixedLinesOf(state);
+  /** What turns an index on the reducer's tape into one in the calculation. */
+  const shift = state.open.lines.length - sizeOf(before.finished);
+  const lines = fixed.concat(
+    linesOf(after.finished).slice(fixed.length - shift),
+  );
   // `=` is not the only key that totals: so do C, and a digit after a percent.
   const isTotalled = lines.at(-1)?.op === "=";
   const { draft, pending, isCleared } = after;
@@ -44,7 +46,7 @@ export const pressKey = (state: WidgetState, key: Key): WidgetState => {
     open: {
       lines: isTotalled ? [] : lines,
       draft: draft
-        ? { ...draft, index: isTotalled ? 0 : draft.index - above }
+        ? { ...draft, index: isTotalled ? 0 : draft.index + shift }
         : undefined,
       pending: pending ?? undefined,
     },
@@ -52,7 +54,10 @@ export const pressKey = (state: WidgetState, key: Key): WidgetState => {
     isCleared,
     isFull: undefined,
   };
-  const isPastLimit = !isTotalled && lineCountOf(next) > MOST_WAITING_LINES;
+  const isPastLimit =
+    !isTotalled &&
+    (rowCountOf(after) + shift > LIMITS.lines ||
+      lineCountOf(next) > MOST_WAITING_LINES);
   return isPastLimit ? { ...state, isFull: true } : next;
 };
 

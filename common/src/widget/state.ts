@@ -2,11 +2,13 @@
 // them. So each writes one record, and only reads the other's: the widget its
 // `WidgetState`, the app a `Receipt`.
 
+import { applyLine } from "../tape/arithmetic";
+import { termOf } from "../tape/functions";
 import type { Line } from "../tape/line";
 import { totalOf } from "../tape/results";
 import type { SavedTape } from "../tape/saved";
 import { startState, type TapeState } from "../tape/state";
-import { ERROR } from "../tape/value";
+import { ERROR, isFault, type Value, ZERO } from "../tape/value";
 
 const FORMAT_VERSION = 1;
 
@@ -84,23 +86,67 @@ export const settled = (given: WidgetState, receipt: Receipt): WidgetState => {
     : state;
 };
 
-/** The shortest group with this total, to stand in for the one that left. */
-const linesWithTotal = (total: string): Line[] => [
-  { id: "start", op: "start", operand: total === ERROR ? "0" : total },
-  { id: "divide", op: "÷", operand: total === ERROR ? "0" : "1" },
-  { id: "total", op: "=", operand: "0" },
-];
+/** The fewest lines that come to this value. */
+const standInFor = (value: string): Line[] =>
+  value === ERROR
+    ? [
+        { id: "start", op: "start", operand: "0" },
+        { id: "divide", op: "÷", operand: "0" },
+      ]
+    : [{ id: "start", op: "start", operand: value }];
 
-/** What the reducer works on: the last total, then the open calculation. */
+/** The open lines that no single key can change: all but the last. */
+export const fixedLinesOf = ({ open }: WidgetState): Line[] =>
+  open.lines.slice(0, -1);
+
+const standInAfter = new WeakMap<Line, Line[]>();
+
+/** Unrounded, so that what follows comes out as it would on the whole tape. */
+const standInForLines = (lines: readonly Line[]): Line[] => {
+  const last = lines.at(-1);
+  if (!last) return [];
+  const known = standInAfter.get(last);
+  if (known) return known;
+
+  const value = lines.reduce<Value>(
+    (before, line) => applyLine(before, line, termOf(line.operand, line.fn)),
+    ZERO,
+  );
+  const standIn = standInFor(isFault(value) ? ERROR : value.valueOf());
+  standInAfter.set(last, standIn);
+  return standIn;
+};
+
+const TOTAL_LINE: Line = { id: "total", op: "=", operand: "0" };
+
+/**
+ * What the reducer works on: stand-ins for the last total and the fixed lines,
+ * then the last line and the entry.
+ */
 export const tapeStateOf = (state: WidgetState): TapeState => {
   const { open, total, isCleared } = state;
-  const above = total === undefined ? [] : linesWithTotal(total);
   const { lines, draft, pending } = open;
-  return startState([...above, ...lines], {
+  const fixed = fixedLinesOf(state);
+  const above = [
+    ...(total === undefined ? [] : [...standInFor(total), TOTAL_LINE]),
+    ...standInForLines(fixed),
+  ];
+  return startState([...above, ...lines.slice(fixed.length)], {
     pending,
     isCleared,
-    draft: draft && { ...draft, index: draft.index + above.length },
+    draft: draft && {
+      ...draft,
+      index: draft.index - fixed.length + above.length,
+    },
   });
+};
+
+/** Each drawing and the next key read back what the last key wrote. */
+let latest: { text: string; state: WidgetState } | undefined;
+
+export const encodeState = (state: WidgetState): string => {
+  latest = { text: JSON.stringify(state), state };
+  return latest.text;
 };
 
 /**
@@ -108,6 +154,7 @@ export const tapeStateOf = (state: WidgetState): TapeState => {
  * it merges them, which keeps zod out of the widget's bundle.
  */
 const decode = (text: string): WidgetState | undefined => {
+  if (text === latest?.text) return latest.state;
   try {
     const state = JSON.parse(text) as WidgetState;
     const isSound =
@@ -121,6 +168,7 @@ const decode = (text: string): WidgetState | undefined => {
     if (!isSound) return undefined;
     // Throws if a figure on the keypad is no number.
     totalOf(tapeStateOf(state).tape);
+    latest = { text, state };
     return state;
   } catch {
     return undefined;

@@ -6,13 +6,21 @@ import { MAIN_KEYS } from "../tape/keypad";
 import { START_REGISTERS } from "../tape/keys";
 import { LIMITS } from "../tape/limits";
 import { reduce } from "../tape/reducer";
+import { stepsOf } from "../tape/results";
 import { savedTapeSchema, saveTape } from "../tape/saved";
-import { startState } from "../tape/state";
+import { rowCountOf, startState } from "../tape/state";
 import { indexOfId, linesOf } from "../tape/tape";
-import { resultRows } from "../testing/steps";
+import { ERROR, isFault } from "../tape/value";
+import { keysOfToken, resultRows } from "../testing/steps";
 import { mergeGroups } from "./merge";
 import { MOST_WAITING_LINES, pressKey } from "./press";
-import { findState, newWidgetState, settled, tapeStateOf } from "./state";
+import {
+  encodeState,
+  findState,
+  newWidgetState,
+  settled,
+  tapeStateOf,
+} from "./state";
 
 const keys = fc.array(
   fc.oneof(
@@ -26,6 +34,8 @@ const inApp = (state, key) =>
   reduce(state, { type: "key", key }, START_REGISTERS).state;
 const onWidget = (state, key) =>
   findState([JSON.stringify(pressKey(state, key))]).state;
+const inOneProcess = (state, key) =>
+  findState([encodeState(pressKey(state, key))]).state;
 const readout = (state) => readoutOf(state, DEFAULT_FORMAT);
 
 /** The tape without its ids, which differ. */
@@ -49,6 +59,40 @@ test("the widget's display is the app's, after every key", () => {
       }
     }),
     { seed: 5, numRuns: 400 },
+  );
+});
+
+test("the running value is the app's to its last digit, whatever the process remembers", () => {
+  const valueOf = ({ tape }) => {
+    const { after } = stepsOf(tape).at(-1);
+    return isFault(after) ? ERROR : after.toString();
+  };
+  const steps = fc.array(
+    fc.constantFrom(
+      ...["+ 7", "− 0.3", "× 13", "÷ 3", "÷ 7", "+ 19 %", "÷ 0", "="],
+      ...["× 99999999", "÷ 999999999999999", "⌫ ⌫ ⌫ ⌫"],
+    ),
+    { maxLength: 30, size: "max" },
+  );
+  fc.assert(
+    fc.property(steps, (typed) => {
+      let app = startState();
+      let fresh = newWidgetState("series");
+      let kept = fresh;
+      for (const key of ["1", ...typed]
+        .join(" ")
+        .split(" ")
+        .flatMap(keysOfToken)) {
+        app = inApp(app, key);
+        fresh = onWidget(fresh, key);
+        kept = inOneProcess(kept, key);
+        if (fresh.open.lines.length === 0) continue;
+        expect(valueOf(tapeStateOf(fresh))).toBe(valueOf(app));
+        expect(valueOf(tapeStateOf(kept))).toBe(valueOf(app));
+      }
+      expect(kept).toEqual(fresh);
+    }),
+    { seed: 5, numRuns: 100 },
   );
 });
 
@@ -80,6 +124,23 @@ const longestLines = (count) =>
     operand: "-123456789012345.123456789012",
     fn: "percent",
   }));
+
+test("the reducer's work does not grow with the calculation", () => {
+  const open = { lines: longestLines(1000), pending: "+" };
+  const state = { ...newWidgetState("series"), open };
+  expect(rowCountOf(tapeStateOf(state))).toBeLessThan(5);
+});
+
+test("a calculation ends where an empty sheet would be full", () => {
+  const open = { lines: longestLines(LIMITS.lines - 1), pending: "+" };
+  const state = { ...newWidgetState("series"), open };
+  const full = ["5", "plus"].reduce(pressKey, state);
+  expect(full.open.lines).toHaveLength(LIMITS.lines);
+  expect(pressKey(full, "5")).toEqual({ ...full, isFull: true });
+
+  const { pendingLines } = pressKey(full, "equals");
+  expect(mergeGroups(startState(), pendingLines).count).toBe(1);
+});
 
 test("a full widget refuses more lines, but not the =, until the app has stored some", () => {
   const half = longestLines(MOST_WAITING_LINES / 2);

@@ -29,6 +29,7 @@ import {
 } from "@paper-tape/common/widget/face";
 import { currentState, recordAfterKey } from "@paper-tape/common/widget/press";
 import {
+  encodeState,
   findStateInProps,
   type Receipt,
 } from "@paper-tape/common/widget/state";
@@ -128,7 +129,7 @@ const drawWidget = (
 
   const handlePress = (key: Key): Props => {
     const { name, state } = recordAfterKey(found, receipt, key);
-    return { [name]: JSON.stringify(state) };
+    return { [name]: encodeState(state) };
   };
 
   return (

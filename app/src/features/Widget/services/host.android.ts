@@ -1,9 +1,10 @@
 // Not .tsx: Metro would take host.ts before it.
 
-import { KEYS } from "@paper-tape/common/tape/keys";
+import { MAIN_KEYS } from "@paper-tape/common/tape/keypad";
 import { facesOf, WIDGET_NAME } from "@paper-tape/common/widget/face";
 import { currentState, recordAfterKey } from "@paper-tape/common/widget/press";
 import {
+  encodeState,
   findState,
   type FoundState,
   recordName,
@@ -60,11 +61,11 @@ const handleTask: WidgetTaskHandler = ({ clickAction }) =>
       useSettings.load(),
       useEntitlement.load(),
     ]);
-    const key = KEYS.find((name) => name === clickAction);
+    const key = MAIN_KEYS.flat().find((name) => name === clickAction);
     if (!key) return draw(currentState(found, receipt));
 
     const { name, state } = recordAfterKey(found, receipt, key);
-    await storage.setItem(STORAGE_KEYS.widget + name, JSON.stringify(state));
+    await storage.setItem(STORAGE_KEYS.widget + name, encodeState(state));
     for (const listener of keyListeners) listener();
     await draw(state);
   });

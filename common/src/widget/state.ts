@@ -29,6 +29,8 @@ export type WidgetState = {
   isCleared?: boolean;
   /** Whether the last key was refused for lack of room. */
   isFull?: boolean;
+  /** The Android task that brought the last key. */
+  lastTaskId?: string;
 };
 
 export type Receipt = {

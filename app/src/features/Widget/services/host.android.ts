@@ -29,7 +29,7 @@ import { currentLook } from "./look";
 import { readReceipt } from "./receipt";
 import type { WidgetHost } from "./widgetHost";
 
-/** Each key is a task of its own, and they overlap when keys come quickly. */
+/** A key can overlap the app's reads, and a task that Android gave up on. */
 const inOrder = createQueue();
 const keyListeners = new Set<() => void>();
 
@@ -53,7 +53,7 @@ const draw = (state: WidgetState): Promise<void> =>
   });
 
 /** Runs whether or not the app is open. A key shows only once it is stored. */
-const handleTask: WidgetTaskHandler = ({ clickAction }) =>
+const handleTask: WidgetTaskHandler = ({ clickAction, widgetInfo }) =>
   inOrder(async () => {
     const [found, receipt] = await Promise.all([
       readState(),
@@ -62,13 +62,18 @@ const handleTask: WidgetTaskHandler = ({ clickAction }) =>
       useEntitlement.load(),
     ]);
     const key = MAIN_KEYS.flat().find((name) => name === clickAction);
-    if (!key) return draw(currentState(found, receipt));
+    // From app/patches. A task that was stopped runs again, before any later one.
+    const { taskId } = widgetInfo as { taskId?: string };
+    const isRepeat = taskId !== undefined && taskId === found.state?.lastTaskId;
+    if (!key || isRepeat) return draw(currentState(found, receipt));
 
     const { name, state } = recordAfterKey(found, receipt, key);
-    await storage.setItem(STORAGE_KEYS.widget + name, encodeState(state));
+    const record = encodeState({ ...state, lastTaskId: taskId });
+    await storage.setItem(STORAGE_KEYS.widget + name, record);
     for (const listener of keyListeners) listener();
     await draw(state);
-  });
+    // A rejected task would hold up every later key until its 30 s timeout.
+  }).catch((error: unknown) => console.error(error));
 
 const androidHost: WidgetHost = {
   read: () => inOrder(readState),

@@ -51,6 +51,7 @@ const onAndroid = () => {
   const info = { widgetName: "Calculator", widgetId: 7 };
   let drawn;
   let task;
+  let taskCount = 0;
   NativeModules.AndroidWidget = {
     getWidgetInfo: async (name) => (name === info.widgetName ? [info] : []),
     drawWidgetById: (config) => {
@@ -63,14 +64,17 @@ const onAndroid = () => {
       task = provider();
     });
 
+  const runTask = (taskId, clickAction) =>
+    task({ ...info, taskId, widgetAction: "WIDGET_CLICK", clickAction });
+
   /** Android puts the alpha first. */
   const cssColor = (color) => color.replace(/^#(..)(.{6})$/, "#$2$1");
 
   return {
     reset: () => undefined,
     add: () => task({ ...info, widgetAction: "WIDGET_ADDED" }),
-    press: (key) =>
-      task({ ...info, widgetAction: "WIDGET_CLICK", clickAction: key }),
+    press: (key) => runTask(`task ${(taskCount += 1)}`, key),
+    runTask,
     records: () =>
       Object.fromEntries(
         [...disk.records]

@@ -178,6 +178,12 @@ test("the widget follows the skin, accent, mode and number format", async () => 
     format: { ...DEFAULT_FORMAT, grouping: "lakh", symbol: '")`${₹' },
   });
   expect(homeScreen.display()[1]).toBe('")`${₹12,34,567.50');
+  const onSlate = equalsColor("light");
+  expect(onSlate).toBe(expectedColor(false));
+
+  await change(useSettings, { skinId: "glass" });
+  expect(expectedColor(false)).not.toBe(onSlate);
+  expect(expectedColor(false)).not.toBe(expectedColor(true));
   expect(equalsColor("light")).toBe(expectedColor(false));
   expect(equalsColor("dark")).toBe(expectedColor(true));
 

@@ -4,6 +4,14 @@ import { Button, type ButtonProps } from "react-native-paper";
 import { useScreenStyles } from "./styles/useScreenStyles";
 
 /** Paper's button, tall enough for a thumb. */
-export const ActionButton: FC<ButtonProps> = (props) => (
-  <Button contentStyle={useScreenStyles().buttonContent} {...props} />
-);
+export const ActionButton: FC<ButtonProps> = ({ style, ...props }) => {
+  const styles = useScreenStyles();
+
+  return (
+    <Button
+      style={[styles.button, style]}
+      contentStyle={styles.buttonContent}
+      {...props}
+    />
+  );
+};

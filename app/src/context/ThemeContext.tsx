@@ -9,12 +9,18 @@ import {
   useMemo,
 } from "react";
 import { useColorScheme } from "react-native";
-import { PaperProvider, Portal } from "react-native-paper";
+import {
+  PaperProvider,
+  Portal,
+  ThemeProvider as PaperTheme,
+} from "react-native-paper";
+import { useReducedMotion } from "react-native-reanimated";
 
 import { applyColorScheme } from "@/device/colorScheme";
 import { useIsPro } from "@/state/pro";
 import { useSettings } from "@/state/settings";
 
+import { useLayout } from "./LayoutContext";
 import { paperThemeOf } from "./libraryThemes";
 import { type Look, resolveLook } from "./look/look";
 import { paperIcon } from "./paperIcon";
@@ -42,6 +48,8 @@ export const ThemeProvider: FC<ThemeProviderProps> = ({
   const themeId = useSettings((state) => state.themeId);
   const accent = useSettings((state) => state.accent);
   const isPro = useIsPro();
+  const layout = useLayout();
+  const isMotionReduced = useReducedMotion();
   const systemScheme = useColorScheme();
   const isDark = (mode === "auto" ? systemScheme : mode) === "dark";
 
@@ -49,7 +57,10 @@ export const ThemeProvider: FC<ThemeProviderProps> = ({
     () => resolveLook({ skinId, themeId, accent }, isPro, isDark),
     [skinId, themeId, accent, isPro, isDark],
   );
-  const paperTheme = useMemo(() => paperThemeOf(look), [look]);
+  const paperTheme = useMemo(
+    () => paperThemeOf(look, layout, isMotionReduced),
+    [look, layout, isMotionReduced],
+  );
 
   useEffect(() => applyColorScheme(mode), [mode]);
 
@@ -61,8 +72,11 @@ export const ThemeProvider: FC<ThemeProviderProps> = ({
     <ThemeContext value={look}>
       <StatusBar style={isDark ? "light" : "dark"} />
       <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
-        <Portal.Host>{children}</Portal.Host>
-        {topLayer}
+        {/* Again, as PaperProvider resets a theme's animation scale. */}
+        <PaperTheme theme={paperTheme}>
+          <Portal.Host>{children}</Portal.Host>
+          {topLayer}
+        </PaperTheme>
       </PaperProvider>
     </ThemeContext>
   );

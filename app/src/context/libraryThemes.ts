@@ -11,30 +11,45 @@ import {
 } from "react-native-paper";
 
 import { FONTS } from "./fonts";
+import type { Layout } from "./LayoutContext";
 import type { Look } from "./look/look";
+
+/** Of buttons and text fields. */
+export const CONTROL_RADIUS = 12;
 
 const regular = configureFonts({
   config: { fontFamily: FONTS.regular, fontWeight: "400", letterSpacing: 0 },
 });
-const fonts = { ...regular };
-for (const variant of [
-  "headlineSmall",
-  "titleLarge",
-  "titleMedium",
-  "titleSmall",
-  "labelLarge",
-] as const) {
-  fonts[variant] = { ...regular[variant], fontFamily: FONTS.semibold };
-}
+const SEMIBOLD = /^(headlineSmall|title.*|labelLarge)$/;
 
-export const paperThemeOf = ({ isDark, colors }: Look): MD3Theme => {
+const fontsOf = (scaled: Layout["scaled"]): MD3Theme["fonts"] => {
+  const plain = { ...regular.default, fontSize: scaled(14) };
+  const fonts = { ...regular, default: plain };
+  for (const variant of Object.keys(regular) as (keyof typeof regular)[]) {
+    if (variant === "default") continue;
+    const font = regular[variant];
+    fonts[variant] = {
+      ...font,
+      fontFamily: SEMIBOLD.test(variant) ? FONTS.semibold : FONTS.regular,
+      fontSize: scaled(font.fontSize),
+      lineHeight: scaled(font.lineHeight),
+    };
+  }
+  return fonts;
+};
+
+export const paperThemeOf = (
+  { isDark, colors }: Look,
+  { scaled }: Layout,
+  isMotionReduced: boolean,
+): MD3Theme => {
   const base = isDark ? MD3DarkTheme : MD3LightTheme;
   const raised = isDark ? colors.card : colors.paper;
   return {
     ...base,
-    fonts,
-    // Paper multiplies this by five for buttons.
-    roundness: 12 / 5,
+    fonts: fontsOf(scaled),
+    roundness: CONTROL_RADIUS,
+    animation: { scale: isMotionReduced ? 0 : 1 },
     colors: {
       ...base.colors,
       primary: colors.primary,

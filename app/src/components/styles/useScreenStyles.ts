@@ -1,5 +1,6 @@
 import { createStyleHook } from "@/context/createStyleHook";
 import { FONTS } from "@/context/fonts";
+import { CONTROL_RADIUS } from "@/context/libraryThemes";
 
 export const useScreenStyles = createStyleHook(
   ({ colors }, { insets, scaled }) => {
@@ -85,6 +86,8 @@ export const useScreenStyles = createStyleHook(
       },
       messageTitle: { textAlign: "center" },
       messageHint: { textAlign: "center", color: colors.muted },
+      // Paper would make it five times the theme's roundness.
+      button: { borderRadius: CONTROL_RADIUS },
       buttonContent: { minHeight: 44 },
       badge: {
         paddingHorizontal: 7,

@@ -1,3 +1,4 @@
+import { CENTRED_COLUMN } from "@/components/styles/centredColumn";
 import { createStyleHook } from "@/context/createStyleHook";
 import { FONTS } from "@/context/fonts";
 
@@ -5,7 +6,7 @@ export const useProStyles = createStyleHook(
   ({ colors }, { insets, isLandscape, isTablet, scaled }) => {
     const isSideBySide = isLandscape && !isTablet;
     return {
-      column: { flex: 1, width: "100%", maxWidth: 760, alignSelf: "center" },
+      column: { flex: 1, ...CENTRED_COLUMN },
       body: { flex: 1, flexDirection: isSideBySide ? "row" : "column" },
       scroller: isTablet ? { flexGrow: 0 } : { flex: 1 },
       scrolled: {

@@ -1,3 +1,4 @@
+import { CENTRED_COLUMN } from "@/components/styles/centredColumn";
 import { createStyleHook } from "@/context/createStyleHook";
 import { FONTS } from "@/context/fonts";
 
@@ -9,7 +10,7 @@ export const useSettingsStyles = createStyleHook(
     const share = (columns: number) =>
       ({ width: `${Math.floor(1e4 / columns) / 100}%` }) as const;
     return {
-      column: { width: "100%", maxWidth: 760, alignSelf: "center" },
+      column: CENTRED_COLUMN,
       topics: {
         gap: 12,
         paddingHorizontal: 12,

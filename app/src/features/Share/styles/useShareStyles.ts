@@ -1,3 +1,4 @@
+import { CENTRED_COLUMN } from "@/components/styles/centredColumn";
 import { createStyleHook } from "@/context/createStyleHook";
 import { FONTS } from "@/context/fonts";
 import { LIGHT } from "@/context/look/palette";
@@ -51,9 +52,7 @@ export const useShareStyles = createStyleHook(
     },
     editorStatus: { flex: 1, minWidth: 72, color: colors.muted },
     footer: {
-      width: "100%",
-      maxWidth: 760,
-      alignSelf: "center",
+      ...CENTRED_COLUMN,
       flexDirection: "row",
       flexWrap: "wrap-reverse",
       alignItems: "center",

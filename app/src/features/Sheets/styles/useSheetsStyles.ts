@@ -1,9 +1,10 @@
+import { CENTRED_COLUMN } from "@/components/styles/centredColumn";
 import { createStyleHook } from "@/context/createStyleHook";
 import { FONTS } from "@/context/fonts";
 
 export const useSheetsStyles = createStyleHook(
   ({ colors }, { insets, scaled }) => ({
-    column: { flex: 1, width: "100%", maxWidth: 760, alignSelf: "center" },
+    column: { flex: 1, ...CENTRED_COLUMN },
     list: { flex: 1 },
     listContent: { paddingTop: 4, paddingBottom: insets.bottom + 96 },
     slot: { paddingHorizontal: 12, paddingBottom: 12 },

@@ -1,3 +1,4 @@
+import { QueryClientProvider } from "@tanstack/react-query";
 import type { FC } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
@@ -9,7 +10,7 @@ import { NoticeBar } from "@/components/NoticeBar";
 import { Screen } from "@/components/Screen";
 import { LayoutProvider } from "@/context/LayoutContext";
 import { ThemeProvider } from "@/context/ThemeContext";
-import { ShareProvider } from "@/features/Share/components/ShareProvider";
+import { queryClient } from "@/features/Share/services/queryClient";
 import { t } from "@/translations/t";
 
 import { Navigator } from "./Navigator";
@@ -24,7 +25,7 @@ export const App: FC = () => {
       <SafeAreaProvider>
         <KeyboardProvider>
           <LayoutProvider>
-            <ShareProvider>
+            <QueryClientProvider client={queryClient}>
               <ThemeProvider topLayer={<NoticeBar />}>
                 {startUp.status === "ready" ? (
                   <Navigator resumed={startUp.resumed} />
@@ -42,7 +43,7 @@ export const App: FC = () => {
                   </Screen>
                 )}
               </ThemeProvider>
-            </ShareProvider>
+            </QueryClientProvider>
           </LayoutProvider>
         </KeyboardProvider>
       </SafeAreaProvider>

@@ -4,6 +4,7 @@ import { getInitialURL } from "expo-linking";
 import { useEffect, useState } from "react";
 
 import { FONT_ASSETS } from "@/context/fonts";
+import { removeSharedFiles } from "@/device/files";
 import { loadState } from "@/state/load";
 import { usePlace } from "@/state/place";
 import { loadSheet } from "@/state/sheets/library";
@@ -47,6 +48,8 @@ export const useStartUp = (): StartUp => {
       );
     };
     attempt();
+    // They are in the cache, so the system clears what this can't.
+    removeSharedFiles().catch(() => undefined);
   }, []);
 
   return startUp;

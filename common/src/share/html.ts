@@ -17,6 +17,10 @@ type SheetPage = {
   link?: { id: string; hasWebApp: boolean };
 };
 
+/** The page, the image and the app all write a sheet's date like this. */
+export const dateText = (date: Date | string): string =>
+  formatDate(date, "d MMMM yyyy");
+
 /** Past this many rows the last one is off a phone's first screen. */
 const ROWS_IN_VIEW = 12;
 
@@ -87,7 +91,7 @@ export const pageAround = (
     link ? previewHtml(name, description) : "",
     `<header>${link ? `<p id="access">Shared sheet · view only</p>` : ""}
 <h1 dir="auto">${textHtml(name)}</h1>
-<p>Updated <time datetime="${date.toISOString()}">${formatDate(date, "d MMMM yyyy")}</time>${isLong ? ` · ${count}` : ""}</p>${summary}</header>
+<p>Updated <time datetime="${date.toISOString()}">${dateText(date)}</time>${isLong ? ` · ${count}` : ""}</p>${summary}</header>
 ${paper}${actionsHtml(page, isLong)}`,
   );
 };

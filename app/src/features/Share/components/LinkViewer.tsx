@@ -3,6 +3,7 @@ import {
   isAlarmingResult,
 } from "@paper-tape/common/format/formatNumber";
 import type { ReadAnswer } from "@paper-tape/common/share/api";
+import { dateText } from "@paper-tape/common/share/html";
 import { labelOfLastResult } from "@paper-tape/common/share/wording";
 import { totalOf } from "@paper-tape/common/tape/results";
 import { startState } from "@paper-tape/common/tape/state";
@@ -15,7 +16,6 @@ import { Header } from "@/components/Header";
 import { Calculator } from "@/features/Tape/components/Calculator";
 import { t } from "@/translations/t";
 
-import { dateText } from "../services/wording";
 import { useShareStyles } from "../styles/useShareStyles";
 import { SaveCopyButton } from "./SaveCopyButton";
 

@@ -1,4 +1,5 @@
 import type { NumberFormat } from "@paper-tape/common/format/numberFormat";
+import { dateText } from "@paper-tape/common/share/html";
 import { RECEIPT } from "@paper-tape/common/share/receiptLayout";
 import type { ReceiptPage } from "@paper-tape/common/share/receiptPages";
 import { memo } from "react";
@@ -8,7 +9,7 @@ import { lineCountText } from "@/features/Sheets/services/lineCountText";
 import type { Sheet } from "@/state/sheets/sheet";
 import { t } from "@/translations/t";
 
-import { dateText, placeText } from "../services/wording";
+import { placeText } from "../services/wording";
 import { receiptStyles, TOOTH_WIDTH } from "../styles/receiptStyles";
 import { PrintedText, ReceiptRow } from "./ReceiptRow";
 

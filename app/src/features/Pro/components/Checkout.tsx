@@ -66,7 +66,7 @@ export const Checkout: FC = () => {
               mode="outlined"
               loading={running === "restore"}
               disabled={running !== undefined}
-              onPress={() => void run("restore")}
+              onPress={() => run("restore")}
               style={styles.button}
               testID="pro-restore"
             >
@@ -76,7 +76,7 @@ export const Checkout: FC = () => {
               mode="contained"
               loading={running === "buy"}
               disabled={running !== undefined}
-              onPress={() => void run("buy")}
+              onPress={() => run("buy")}
               style={styles.button}
               testID="pro-buy"
             >

@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useMutation, useQuery } from "@tanstack/react-query";
 
 import { useEntitlement } from "@/state/entitlement";
 
@@ -14,41 +14,33 @@ type PurchaseFlow = {
   price: string | null | undefined;
   running: Request | undefined;
   status: RequestStatus | "owned" | "restored" | undefined;
-  run: (request: Request) => Promise<void>;
+  run: (request: Request) => void;
 };
 
 export const usePurchase = (): PurchaseFlow => {
   const isPro = useEntitlement((state) => state.pro);
   const isPending = useEntitlement((state) => state.pending);
-  const [price, setPrice] = useState<string | null>();
-  const [running, setRunning] = useState<Request>();
-  const [last, setLast] = useState<{
-    request: Request;
-    status: RequestStatus;
-  }>();
-
-  const run = async (request: Request): Promise<void> => {
-    setRunning(request);
-    setLast(undefined);
-    setLast({ request, status: await requestPro(request) });
-    setRunning(undefined);
-  };
-
-  // A store that was out of reach may be back after the next request.
-  useEffect(() => {
-    if (isPro || price || running) return;
-    billing.getPrice().then(setPrice, () => setPrice(null));
-  }, [isPro, price, running]);
+  const { data: price, refetch } = useQuery({
+    queryKey: ["price"],
+    queryFn: () => billing.getPrice().catch(() => null),
+    enabled: !isPro,
+  });
+  const last = useMutation({
+    mutationFn: requestPro,
+    // A store that was out of reach may be back.
+    onSettled: () => void (price ?? refetch()),
+  });
+  const { data: answer, variables: request } = last;
+  const running = last.isPending ? request : undefined;
 
   // The entitlement can change after a request, so it has the last word.
   const statusNow = (): PurchaseFlow["status"] => {
-    if (isPro && last?.status !== "success") return "owned";
-    if (isPro) return last?.request === "restore" ? "restored" : "success";
-    if (last && last.status !== "success" && last.status !== "pending")
-      return last.status;
+    if (isPro && answer !== "success") return "owned";
+    if (isPro) return request === "restore" ? "restored" : "success";
+    if (answer && answer !== "success" && answer !== "pending") return answer;
     if (isPending) return "pending";
     return price === null && !running ? "unavailable" : undefined;
   };
 
-  return { price, running, status: statusNow(), run };
+  return { price, running, status: statusNow(), run: last.mutate };
 };

@@ -59,23 +59,26 @@ for (const viewport of [
     await page.goto("/sheet/0");
     await expect(row(page, 3)).toBeVisible();
 
-    const cut = await page
-      .getByTestId(/^(row-(operand|result)|display|subtotal|unrounded)$/)
-      .evaluateAll((figures) =>
-        figures
-          .filter((figure) => {
-            const { left, right } = figure.getBoundingClientRect();
-            const box = figure
-              .closest("[role=button], button")
-              .getBoundingClientRect();
-            return (
-              left < box.left ||
-              right > box.right ||
-              figure.scrollWidth > figure.clientWidth + 1
-            );
-          })
-          .map((figure) => figure.textContent),
-      );
+    const figures = page.getByTestId(
+      /^(row-(operand|result)|display|subtotal|unrounded)$/,
+    );
+    for (const name of ["row-operand", "row-result", "display", "subtotal"])
+      await expect(figures.and(page.getByTestId(name))).not.toHaveCount(0);
+    const cut = await figures.evaluateAll((figures) =>
+      figures
+        .filter((figure) => {
+          const { left, right } = figure.getBoundingClientRect();
+          const box = figure
+            .closest("[role=button], button")
+            .getBoundingClientRect();
+          return (
+            left < box.left ||
+            right > box.right ||
+            figure.scrollWidth > figure.clientWidth + 1
+          );
+        })
+        .map((figure) => figure.textContent),
+    );
     expect(cut).toEqual([]);
 
     await page.keyboard.press("Escape");
@@ -84,6 +87,7 @@ for (const viewport of [
       .evaluateAll((keys) =>
         keys.map((key) => key.getBoundingClientRect().toJSON()),
       );
+    expect(keys.length).toBeGreaterThanOrEqual(20);
     expect(
       Math.min(...keys.flatMap(({ width, height }) => [width, height])),
     ).toBeGreaterThanOrEqual(44);

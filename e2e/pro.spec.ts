@@ -97,6 +97,8 @@ for (const [request, answer, message] of [
     await page.getByTestId(`pro-${request}`).click();
     await expect(status(page)).toHaveText(message);
     await expect(page.getByTestId("pro-buy")).toBeEnabled();
+    // Past the 300 ms in which any change is written.
+    await page.waitForTimeout(500);
     expect(await entitlement(page)).toBeNull();
   });
 }

@@ -43,11 +43,15 @@ const sharedFile = () => {
   return { name, mimeType, UTI, content };
 };
 
-const layOutReceipt = async (pixels = 7000) => {
+const reportLayout = (pixels = 7000) => {
   const layout = { width: 360, height: pixels / PixelRatio.get() };
   fireEvent(screen.getByTestId("receipt", HIDDEN), "layout", {
     nativeEvent: { layout },
   });
+};
+
+const layOutReceipt = async (pixels) => {
+  reportLayout(pixels);
   await settle();
 };
 
@@ -97,10 +101,12 @@ test("images are drawn in turn, and each is shared under its own name", async ()
 test("Cancel stops the drawing", async () => {
   await share("image", ones(201));
   await layOutReceipt();
+  // The second page is now one frame away from its capture.
+  reportLayout();
   fireEvent.press(screen.getByText("Cancel"));
   await settle();
-  expect(screen.queryByTestId("receipt", HIDDEN)).toBeNull();
   expect(captureRef).toHaveBeenCalledTimes(1);
+  expect(screen.queryByTestId("receipt", HIDDEN)).toBeNull();
 });
 
 test("an image that comes out too tall is split, not captured", async () => {

@@ -1,6 +1,7 @@
 import { expect, test } from "@playwright/test";
 
 import { answerPrompt, goBack, rename, rowAction, type } from "./support/app";
+import { downloadOf, shareAs } from "./support/sharing";
 
 /** The page itself, and the files of the build that a phone has on board. */
 const isOwnFile = (request, baseURL) =>
@@ -21,10 +22,6 @@ test("nothing but a link action makes a network request", async ({
     requests.push(`${request.method()} ${request.url()}`);
   });
   page.on("websocket", (socket) => requests.push(socket.url()));
-  const share = async (form) => {
-    await page.getByTestId("share").click();
-    await page.getByTestId(`share-${form}`).click();
-  };
 
   await page.goto("/");
   await page.getByTestId("settings").click();
@@ -40,17 +37,14 @@ test("nothing but a link action makes a network request", async ({
   await rowAction(page, 2, "comment");
   await answerPrompt(page, "Taxi");
 
-  await share("text");
-  await Promise.all([page.waitForEvent("download"), share("csv")]);
-  await share("image");
-  await Promise.all([
-    page.waitForEvent("download"),
-    page.getByTestId("image-share-1").click(),
-  ]);
+  await shareAs(page, "text");
+  await downloadOf(page, () => shareAs(page, "csv"));
+  await shareAs(page, "image");
+  await downloadOf(page, () => page.getByTestId("image-share-1").click());
   await page.keyboard.press("Escape");
   expect(requests).toEqual([]);
 
-  await share("link");
+  await shareAs(page, "link");
   await page.getByTestId("link-create").click();
   await expect(page.getByTestId("link-url")).toBeVisible();
   expect(requests).toContain(`POST ${baseURL}/links`);

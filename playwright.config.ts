@@ -1,5 +1,3 @@
-import { mkdtempSync } from "node:fs";
-import { tmpdir } from "node:os";
 import { join } from "node:path";
 
 import { defineConfig } from "@playwright/test";
@@ -30,7 +28,8 @@ export default defineConfig({
       PORT: port,
       EXPO_PUBLIC_BILLING: "local",
       WEB_DIR: join(__dirname, "dist/web-trial"),
-      DATA_DIR: mkdtempSync(join(tmpdir(), "paper-tape-")),
+      // Playwright empties test-results before it starts the relay.
+      DATA_DIR: join(__dirname, "test-results/relay-data"),
       DATABASE_URL: "",
       RATE_LIMIT_PER_MINUTE: "10000",
     },

@@ -8,7 +8,7 @@ import {
   fixedLinesOf,
   type FoundState,
   newWidgetState,
-  type Receipt,
+  type Acknowledgement,
   recordName,
   settled,
   tapeStateOf,
@@ -65,18 +65,19 @@ export const pressKey = (state: WidgetState, key: Key): WidgetState => {
 const newSeries = (): string =>
   Date.now().toString(36) + Math.random().toString(36).slice(2);
 
-/** The state as the user sees it, once the app's receipt is applied. */
+/** The state as the user sees it, once the app's acknowledgement is applied. */
 export const currentState = (
   { state }: FoundState,
-  receipt: Receipt,
-): WidgetState => settled(state ?? newWidgetState(newSeries()), receipt);
+  acknowledgement: Acknowledgement,
+): WidgetState =>
+  settled(state ?? newWidgetState(newSeries()), acknowledgement);
 
 /** What a key leaves to be stored, and under which name. */
 export const recordAfterKey = (
   found: FoundState,
-  receipt: Receipt,
+  acknowledgement: Acknowledgement,
   key: Key,
 ): { name: string; state: WidgetState } => ({
   name: recordName(found.unreadable.length),
-  state: pressKey(currentState(found, receipt), key),
+  state: pressKey(currentState(found, acknowledgement), key),
 });

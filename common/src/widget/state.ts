@@ -1,6 +1,6 @@
 // The widget and the app can run at the same moment, with no lock between
 // them. So each writes one record, and only reads the other's: the widget its
-// `WidgetState`, the app a `Receipt`.
+// `WidgetState`, the app an `Acknowledgement`.
 
 import { applyLine } from "../tape/arithmetic";
 import { termOf } from "../tape/functions";
@@ -33,7 +33,7 @@ export type WidgetState = {
   lastTaskId?: string;
 };
 
-export type Receipt = {
+export type Acknowledgement = {
   series: string;
   /** Groups up to this number are stored on a sheet. */
   stored: number;
@@ -41,7 +41,11 @@ export type Receipt = {
   claimed: number;
 };
 
-export const NO_RECEIPT: Receipt = { series: "", stored: 0, claimed: 0 };
+export const NO_ACKNOWLEDGEMENT: Acknowledgement = {
+  series: "",
+  stored: 0,
+  claimed: 0,
+};
 
 const NO_GROUP: Group = { lines: [] };
 
@@ -60,18 +64,24 @@ export const hasOpenCalculation = ({ open }: WidgetState): boolean =>
 export const firstPending = (state: WidgetState): number =>
   state.count - state.pendingLines.length + 1;
 
-export const receiptFor = (
+export const acknowledgementFor = (
   { series }: WidgetState,
-  receipt: Receipt,
-): Receipt => (receipt.series === series ? receipt : { ...NO_RECEIPT, series });
+  acknowledgement: Acknowledgement,
+): Acknowledgement =>
+  acknowledgement.series === series
+    ? acknowledgement
+    : { ...NO_ACKNOWLEDGEMENT, series };
 
 /** Moves a claimed calculation off the keypad, and forgets stored groups. */
-export const settled = (given: WidgetState, receipt: Receipt): WidgetState => {
-  const { stored, claimed } = receiptFor(given, receipt);
+export const settled = (
+  given: WidgetState,
+  acknowledgement: Acknowledgement,
+): WidgetState => {
+  const { stored, claimed } = acknowledgementFor(given, acknowledgement);
   const blank = newWidgetState(given.series);
   // Numbers that the app has seen are never given out again.
   if (stored > given.count)
-    return settled({ ...blank, count: stored }, receipt);
+    return settled({ ...blank, count: stored }, acknowledgement);
 
   const pendingLines = [...given.pendingLines, given.open];
   const state =

@@ -31,14 +31,17 @@ import { currentState, recordAfterKey } from "@paper-tape/common/widget/press";
 import {
   encodeState,
   findStateInProps,
-  type Receipt,
+  type Acknowledgement,
 } from "@paper-tape/common/widget/state";
 import type { WidgetEnvironment } from "expo-widgets";
 import type { FC, ReactElement } from "react";
 
 type Props = Record<string, unknown>;
 
-export type LayoutSettings = { look: WidgetLook; receipt: Receipt };
+export type LayoutSettings = {
+  look: WidgetLook;
+  acknowledgement: Acknowledgement;
+};
 
 /** A long figure shrinks, so that none of it is cut off. */
 const FITTED = [lineLimit(1), minimumScaleFactor(0.1), monospacedDigit()];
@@ -119,16 +122,16 @@ const KeyButton: FC<KeyButtonProps> = ({ face, skin, onPress }) => (
 );
 
 const drawWidget = (
-  { look, receipt }: LayoutSettings,
+  { look, acknowledgement }: LayoutSettings,
   props: Props,
   { colorScheme }: WidgetEnvironment,
 ): ReactElement => {
   const found = findStateInProps(props);
-  const faces = facesOf(currentState(found, receipt), look);
+  const faces = facesOf(currentState(found, acknowledgement), look);
   const face = faces[colorScheme ?? "light"];
 
   const handlePress = (key: Key): Props => {
-    const { name, state } = recordAfterKey(found, receipt, key);
+    const { name, state } = recordAfterKey(found, acknowledgement, key);
     return { [name]: encodeState(state) };
   };
 

@@ -25,8 +25,8 @@ import { createQueue } from "@/state/queue";
 import { useSettings } from "@/state/settings";
 
 import { AndroidLayout } from "../components/AndroidLayout";
+import { readAcknowledgement } from "./acknowledgement";
 import { currentLook } from "./look";
-import { readReceipt } from "./receipt";
 import type { WidgetHost } from "./widgetHost";
 
 /** A key can overlap the app's reads, and a task that Android gave up on. */
@@ -55,9 +55,9 @@ const draw = (state: WidgetState): Promise<void> =>
 /** Runs whether or not the app is open. A key shows only once it is stored. */
 const handleTask: WidgetTaskHandler = ({ clickAction, widgetInfo }) =>
   inOrder(async () => {
-    const [found, receipt] = await Promise.all([
+    const [found, acknowledgement] = await Promise.all([
       readState(),
-      readReceipt(),
+      readAcknowledgement(),
       useSettings.load(),
       useEntitlement.load(),
     ]);
@@ -65,9 +65,9 @@ const handleTask: WidgetTaskHandler = ({ clickAction, widgetInfo }) =>
     // From app/patches. A task that was stopped runs again, before any later one.
     const { taskId } = widgetInfo as { taskId?: string };
     const isRepeat = taskId !== undefined && taskId === found.state?.lastTaskId;
-    if (!key || isRepeat) return draw(currentState(found, receipt));
+    if (!key || isRepeat) return draw(currentState(found, acknowledgement));
 
-    const { name, state } = recordAfterKey(found, receipt, key);
+    const { name, state } = recordAfterKey(found, acknowledgement, key);
     const record = encodeState({ ...state, lastTaskId: taskId });
     await storage.setItem(STORAGE_KEYS.widget + name, record);
     for (const listener of keyListeners) listener();
@@ -77,8 +77,8 @@ const handleTask: WidgetTaskHandler = ({ clickAction, widgetInfo }) =>
 
 const androidHost: WidgetHost = {
   read: () => inOrder(readState),
-  show: (receipt) =>
-    inOrder(async () => draw(currentState(await readState(), receipt))),
+  show: (acknowledgement) =>
+    inOrder(async () => draw(currentState(await readState(), acknowledgement))),
   register: () => registerWidgetTaskHandler(handleTask),
   watchKeys: (onKey) => {
     keyListeners.add(onKey);

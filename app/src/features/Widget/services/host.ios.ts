@@ -18,8 +18,8 @@ let shown: { layout: string; widget: Widgets.Widget<Props> } | undefined;
  * race it there. What the app has to say goes into the layout's text instead,
  * which is stored apart.
  */
-const show: WidgetHost["show"] = async (receipt) => {
-  const settings: LayoutSettings = { look: currentLook(), receipt };
+const show: WidgetHost["show"] = async (acknowledgement) => {
+  const settings: LayoutSettings = { look: currentLook(), acknowledgement };
   const layout = `${layoutSource}(${JSON.stringify(settings)})`;
   if (layout === shown?.layout) return;
 

@@ -15,7 +15,7 @@ import { t } from "@/translations/t";
 /** Android's widget draws any colour that it does not know as white. */
 const hex = (color: string): Hex => colord(color).toHex() as Hex;
 
-const skinOf = ({ colors, keypad }: Look): WidgetSkin => {
+const toWidgetSkin = ({ colors, keypad }: Look): WidgetSkin => {
   const { wash, keys, radius, borderWidth } = keypad;
   // Widgets draw no shadows, so a key that only a shadow sets off gets a line.
   const needsOutline = borderWidth === 0 && keys.digit.background === wash[0];
@@ -47,8 +47,8 @@ export const currentLook = (): WidgetLook => {
   const isPro = useEntitlement.getState().pro;
   const { mode, format } = settings;
   return {
-    light: skinOf(resolveLook(settings, isPro, mode === "dark")),
-    dark: skinOf(resolveLook(settings, isPro, mode !== "light")),
+    light: toWidgetSkin(resolveLook(settings, isPro, mode === "dark")),
+    dark: toWidgetSkin(resolveLook(settings, isPro, mode !== "light")),
     format: numberFormatFor(format, isPro),
     words: {
       subtotal: t("tape.subtotal"),

@@ -101,7 +101,10 @@ describe("what the first format stored", () => {
   });
 
   test("says what the app has stored already", async () => {
-    expect(await app.readReceipt()).toMatchObject({ stored: 1, claimed: 0 });
+    expect(await app.readAcknowledgement()).toMatchObject({
+      stored: 1,
+      claimed: 0,
+    });
   });
 
   test("goes on in the app", async () => {
@@ -189,7 +192,7 @@ test("an unreadable Widget sheet is kept, and a new one begins", async () => {
   expect(storedTotals()).toEqual(["2"]);
 });
 
-test("a lost receipt doubles nothing", async () => {
+test("a lost acknowledgement doubles nothing", async () => {
   await homeScreen.type("1 = 2 =");
   await app.syncWidget();
   disk.records.set(STORAGE_KEYS.widgetReceipt, "{damaged");

@@ -1,10 +1,11 @@
 import { savedTapeSchema } from "@paper-tape/common/tape/saved";
+import { rowCountOf } from "@paper-tape/common/tape/state";
 import {
   firstPending,
   type Group,
   hasOpenCalculation,
-  type Receipt,
-  receiptFor,
+  type Acknowledgement,
+  acknowledgementFor,
   recordName,
   settled,
   type WidgetState,
@@ -18,8 +19,8 @@ import { loadedSheet } from "@/state/sheets/library";
 import { flushWrites } from "@/state/writeQueue";
 import { t } from "@/translations/t";
 
+import { readAcknowledgement, writeAcknowledgement } from "./acknowledgement";
 import { host } from "./host";
-import { readReceipt, writeReceipt } from "./receipt";
 import type { WidgetHost } from "./widgetHost";
 import {
   createWidgetSheet,
@@ -53,20 +54,23 @@ const checkedGroups = async (state: WidgetState): Promise<Group[]> => {
   return groups;
 };
 
-/** The widget hears of a receipt only once a restart would bring it back. */
-const send = async (widget: WidgetHost, receipt: Receipt): Promise<Receipt> => {
-  await writeReceipt(receipt);
-  await widget.show(receipt);
-  return receipt;
+/** The widget is told only what a restart would bring back. */
+const send = async (
+  widget: WidgetHost,
+  acknowledgement: Acknowledgement,
+): Promise<Acknowledgement> => {
+  await writeAcknowledgement(acknowledgement);
+  await widget.show(acknowledgement);
+  return acknowledgement;
 };
 
 /** Stores the waiting groups on the Widget sheet, and then tells the widget. */
 const merge = async (
   widget: WidgetHost,
   found: WidgetState,
-  receipt: Receipt,
+  acknowledgement: Acknowledgement,
 ): Promise<void> => {
-  const state = settled(found, receipt);
+  const state = settled(found, acknowledgement);
   if (state.pendingLines.length === 0) return;
 
   const { series } = state;
@@ -74,7 +78,7 @@ const merge = async (
   const sheets = await loadWidgetSheets();
   const sheet = sheets[0] ?? createWidgetSheet();
   const before = firstPending(state) - 1;
-  // A merge that was cut off before its receipt has left its mark on the sheet.
+  // A merge that was never acknowledged has left its mark on the sheet.
   const latest = (): number =>
     Math.max(
       before,
@@ -86,31 +90,35 @@ const merge = async (
 
   // A write that failed is shown and retried by the queue.
   if (!(await flushWrites()) || !loadedSheet(sheet.getState().id)) return;
-  const next = await send(widget, { ...receipt, stored });
+  const next = await send(widget, { ...acknowledgement, stored });
   if (stored >= state.count) return;
 
-  if (!sheet.getState().state.tape) throw new Error("A group fits no sheet");
+  if (rowCountOf(sheet.getState().state) === 0)
+    throw new Error("A group fits no sheet");
   retireSheet(sheet);
   await merge(widget, found, next);
 };
 
 const sync = async (widget: WidgetHost, isClaiming: boolean): Promise<void> => {
   // A claim that was cut off must hold before the calculation is read.
-  const lastReceipt = await readReceipt();
-  await widget.show(lastReceipt);
+  const lastAcknowledgement = await readAcknowledgement();
+  await widget.show(lastAcknowledgement);
   const { state, unreadable } = await widget.read();
   for (const [nth, text] of unreadable.entries()) {
     await keepAside(recordName(nth), text);
   }
   if (!state) return;
 
-  const receipt = receiptFor(state, lastReceipt);
-  const current = settled(state, receipt);
+  const acknowledgement = acknowledgementFor(state, lastAcknowledgement);
+  const current = settled(state, acknowledgement);
   if (!isClaiming || !hasOpenCalculation(current)) {
-    return merge(widget, state, receipt);
+    return merge(widget, state, acknowledgement);
   }
   // Keys may land until the claim holds, so the state is read again after it.
-  await writeReceipt({ ...receipt, claimed: current.count + 1 });
+  await writeAcknowledgement({
+    ...acknowledgement,
+    claimed: current.count + 1,
+  });
   await sync(widget, false);
 };
 
@@ -119,7 +127,7 @@ export const syncWidget = (): Promise<void> =>
   inOrder(async () => host && sync(host, false));
 
 export const redrawWidget = (): Promise<void> =>
-  inOrder(async () => host?.show(await readReceipt()));
+  inOrder(async () => host?.show(await readAcknowledgement()));
 
 /** Also takes the open calculation. Gives the Widget sheet's id, if any. */
 export const takeOverFromWidget = (): Promise<string | undefined> =>

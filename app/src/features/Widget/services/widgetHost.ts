@@ -1,10 +1,13 @@
-import type { FoundState, Receipt } from "@paper-tape/common/widget/state";
+import type {
+  FoundState,
+  Acknowledgement,
+} from "@paper-tape/common/widget/state";
 
 /** The app's way to the platform's widget. It can't write the widget's state. */
 export type WidgetHost = {
   read: () => Promise<FoundState>;
-  /** Draws the widget in the current look, and has it obey the receipt. */
-  show: (receipt: Receipt) => Promise<void>;
+  /** Draws the widget in the current look, with the acknowledgement applied. */
+  show: (acknowledgement: Acknowledgement) => Promise<void>;
   /** Where keys run in the app's own process: starts taking them. */
   register?: () => void;
   /** Tells of those keys, until the returned function is called. */

@@ -17,6 +17,6 @@ jest.doMock("react-native", () => ({ NativeModules, Platform }));
 export const startWidgetProcess = (intercept) =>
   startProcess(intercept, () => ({
     ...require("../services/host"),
-    ...require("../services/receipt"),
+    ...require("../services/acknowledgement"),
     ...require("../services/sync"),
   }));

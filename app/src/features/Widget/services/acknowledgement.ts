@@ -1,0 +1,27 @@
+import {
+  NO_ACKNOWLEDGEMENT,
+  type Acknowledgement,
+} from "@paper-tape/common/widget/state";
+import { z } from "zod";
+
+import { storage } from "@/device/storage";
+import { STORAGE_KEYS } from "@/device/storageKeys";
+import { decodeRecord, encodeRecord } from "@/state/records";
+
+const acknowledgementSchema = z.object({
+  series: z.string(),
+  stored: z.int().min(0),
+  claimed: z.int().min(0),
+});
+
+/** One that can't be read is made again, from the Widget sheet. */
+export const readAcknowledgement = async (): Promise<Acknowledgement> =>
+  decodeRecord(
+    (await storage.getItem(STORAGE_KEYS.widgetReceipt)) ?? "",
+    acknowledgementSchema,
+  ) ?? NO_ACKNOWLEDGEMENT;
+
+export const writeAcknowledgement = (
+  acknowledgement: Acknowledgement,
+): Promise<void> =>
+  storage.setItem(STORAGE_KEYS.widgetReceipt, encodeRecord(acknowledgement));

@@ -59,6 +59,9 @@ for (const viewport of [
     await page.goto("/sheet/0");
     await expect(row(page, 3)).toBeVisible();
 
+    const title = await page.getByTestId("sheet-name").boundingBox();
+    expect(title.width).toBeGreaterThanOrEqual(72);
+
     const figures = page.getByTestId(
       /^(row-(operand|result)|display|subtotal|unrounded)$/,
     );

@@ -62,7 +62,7 @@ export const Header: FC<HeaderProps> = ({
           {heading}
         </View>
       )}
-      {children}
+      <View style={styles.headerActions}>{children}</View>
     </View>
   );
 };

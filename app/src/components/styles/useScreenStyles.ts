@@ -41,11 +41,17 @@ export const useScreenStyles = createStyleHook(
       header: {
         minHeight: scaled(56),
         flexDirection: "row",
+        flexWrap: "wrap",
+        alignContent: "center",
         alignItems: "center",
+        justifyContent: "flex-end",
         paddingHorizontal: 4,
       },
+      headerActions: { flexDirection: "row" },
       titleSlot: {
-        flex: 1,
+        flexGrow: 1,
+        // With less room than this, the actions move to a second row.
+        flexBasis: 72,
         minHeight: 44,
         justifyContent: "center",
         paddingHorizontal: 4,

@@ -3,20 +3,14 @@ import { parsePaste } from "@paper-tape/common/format/parsePaste";
 
 import { readClipboard } from "@/device/clipboard";
 import { DEVICE_FORMAT } from "@/device/locale";
-import { useEntitlement } from "@/state/entitlement";
 import { showNotice } from "@/state/notices";
-import { numberFormatFor } from "@/state/pro";
-import { useSettings } from "@/state/settings";
 import { t } from "@/translations/t";
 
 import type { TapeControl } from "../hooks/useTape";
+import { ownFormat } from "./ownFormat";
 
 export const pasteText = ({ dispatch }: TapeControl, text: string): void => {
-  // Not the tape's format: in a link, that is the sender's.
-  const format = numberFormatFor(
-    useSettings.getState().format,
-    useEntitlement.getState().pro,
-  );
+  const format = ownFormat();
   // A result copied here, in a format of the user's own, must paste back the same.
   const mark = /^[.,]$/.test(format.decimalSep)
     ? format.decimalSep

@@ -19,6 +19,7 @@ import {
 import { t } from "@/translations/t";
 
 import type { TapeControl } from "../hooks/useTape";
+import { ownFormat } from "./ownFormat";
 
 export const COMMAND_ICONS = {
   update: "refresh",
@@ -91,8 +92,9 @@ const copy = (
   const { tape } = store.getState().state;
   const [row] = displayRows(tape, format, index, index + 1);
   if (!row) return;
+  const bareFormat = { ...ownFormat(), decimals: format.decimals };
   void copyWithNotice(
-    isLine ? rowText(row) : formatForCopy(resultAt(tape, index), format),
+    isLine ? rowText(row) : formatForCopy(resultAt(tape, index), bareFormat),
   );
 };
 

@@ -23,3 +23,7 @@ jest.mock("expo-audio", () => ({
   setAudioModeAsync: jest.fn(),
 }));
 jest.mock("expo-key-event", () => ({ useKeyEventListener: jest.fn() }));
+// The keys run on the library's real buttons, not on its stand-in for them.
+jest.unmock(
+  "react-native-gesture-handler/lib/commonjs/components/GestureButtons",
+);

@@ -4,7 +4,8 @@ import {
   MAIN_KEYS,
 } from "@paper-tape/common/tape/keypad";
 import type { Key } from "@paper-tape/common/tape/keys";
-import { type FC, useCallback } from "react";
+import type { TapeState } from "@paper-tape/common/tape/state";
+import { type FC, useMemo } from "react";
 import { View } from "react-native";
 
 import { useLayout } from "@/context/LayoutContext";
@@ -14,8 +15,11 @@ import { useSettings } from "@/state/settings";
 import { t } from "@/translations/t";
 
 import { useTape, useTapeValue } from "../hooks/useTape";
+import { createRollover } from "../services/rollover";
 import { useKeypadStyles } from "../styles/useKeypadStyles";
 import { KeypadKey } from "./KeypadKey";
+
+const isEditingLine = ({ draft }: TapeState): boolean => draft?.mode === "edit";
 
 const giveFeedback = (): void => {
   const { sound, haptics } = useSettings.getState();
@@ -27,14 +31,15 @@ export const Keypad: FC = () => {
   const styles = useKeypadStyles();
   const { isLandscape } = useLayout();
   const { dispatch, format } = useTape();
-  const isEditing = useTapeValue((state) => state.draft?.mode === "edit");
+  const isEditing = useTapeValue(isEditingLine);
   const angle = useSettings((state) => state.angle);
 
-  const handlePress = useCallback(
-    (key: Key) => {
-      dispatch({ type: "key", key });
-      giveFeedback();
-    },
+  const rollover = useMemo(
+    () =>
+      createRollover((key) => {
+        dispatch({ type: "key", key });
+        giveFeedback();
+      }),
     [dispatch],
   );
 
@@ -61,7 +66,7 @@ export const Keypad: FC = () => {
             key={key}
             name={key}
             isSmall={rows === LANDSCAPE_KEYS}
-            onPress={handlePress}
+            rollover={rollover}
             {...faceOf(key)}
           />
         ))}

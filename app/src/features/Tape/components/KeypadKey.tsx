@@ -1,9 +1,12 @@
 import { roleOfKey } from "@paper-tape/common/tape/keypad";
 import type { Key } from "@paper-tape/common/tape/keys";
 import { memo } from "react";
-import { Pressable, Text } from "react-native";
+import { Text } from "react-native";
 import { Icon } from "react-native-paper";
 
+import { KeyButton } from "@/device/KeyButton";
+
+import type { Rollover } from "../services/rollover";
 import { useKeypadStyles } from "../styles/useKeypadStyles";
 
 type KeypadKeyProps = {
@@ -14,7 +17,7 @@ type KeypadKeyProps = {
   /** Drawn in place of the glyph. */
   icon?: string;
   isSmall: boolean;
-  onPress: (key: Key) => void;
+  rollover: Rollover;
 };
 
 export const KeypadKey = memo(function KeypadKey({
@@ -23,19 +26,17 @@ export const KeypadKey = memo(function KeypadKey({
   glyph,
   icon,
   isSmall,
-  onPress,
+  rollover,
 }: KeypadKeyProps) {
   const styles = useKeypadStyles();
   const role = roleOfKey(name);
   const labelStyle = styles[`${role}Label`];
 
   return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      // Its own sound is the user's choice.
-      android_disableSound
-      onPress={() => onPress(name)}
+    <KeyButton
+      label={label}
+      onHoldChange={(isHeld) => rollover.holdChange(name, isHeld)}
+      onPress={() => rollover.press(name)}
       style={({ pressed }) => [
         styles.key,
         styles[role],
@@ -57,6 +58,6 @@ export const KeypadKey = memo(function KeypadKey({
           {glyph}
         </Text>
       )}
-    </Pressable>
+    </KeyButton>
   );
 });

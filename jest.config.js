@@ -31,11 +31,7 @@ const phoneProject = (platform, otherPlatform) => ({
   transformIgnorePatterns: [
     "/node_modules/(?!(.*react-native|@?expo|@react-navigation|@legendapp|reanimated-color-picker|standard-navigation))",
   ],
-  moduleNameMapper: {
-    "^@/(.*)$": "<rootDir>/src/$1",
-    "^react-native-gesture-handler/ReanimatedSwipeable$":
-      "react-native-gesture-handler/src/components/ReanimatedSwipeable",
-  },
+  moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
 });
 
 module.exports = {

@@ -1,9 +1,9 @@
-import { memo, useCallback, useRef, useState } from "react";
+import { memo } from "react";
 import { View } from "react-native";
-import Swipeable, {
-  type SwipeableMethods,
-} from "react-native-gesture-handler/ReanimatedSwipeable";
+import { GestureDetector } from "react-native-gesture-handler";
+import Animated from "react-native-reanimated";
 
+import { useSwipe } from "../hooks/useSwipe";
 import { useTape } from "../hooks/useTape";
 import { useRowStyles } from "../styles/useRowStyles";
 import { RowBody } from "./RowBody";
@@ -15,29 +15,21 @@ type TapeRowProps = { onMenu: (index: number) => void };
 export const TapeRow = memo(function TapeRow({ onMenu }: TapeRowProps) {
   const styles = useRowStyles();
   const { isReadOnly } = useTape();
-  const swipeable = useRef<SwipeableMethods>(null);
-  const [isSwiped, setIsSwiped] = useState(false);
-
-  const handleClose = useCallback(() => {
-    swipeable.current?.reset();
-    setIsSwiped(false);
-  }, []);
+  const { gesture, slide, isSwiped, handleActionsLayout, closeAtOnce } =
+    useSwipe(!isReadOnly);
 
   return (
-    <Swipeable
-      ref={swipeable}
-      enabled={!isReadOnly}
-      overshootRight={false}
-      rightThreshold={40}
-      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
-      onSwipeableClose={() => setIsSwiped(false)}
-      renderRightActions={() => (
-        <View style={styles.swipeActions}>
-          {isSwiped && <SwipeActions onClose={handleClose} />}
+    <>
+      {isSwiped && (
+        <View onLayout={handleActionsLayout} style={styles.swipeActions}>
+          <SwipeActions onClose={closeAtOnce} />
         </View>
       )}
-    >
-      <RowBody isSwiped={isSwiped} onMenu={onMenu} />
-    </Swipeable>
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <Animated.View style={slide}>
+          <RowBody isSwiped={isSwiped} onMenu={onMenu} />
+        </Animated.View>
+      </GestureDetector>
+    </>
   );
 });

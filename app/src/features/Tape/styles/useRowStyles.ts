@@ -4,6 +4,7 @@ import { createStyleHook } from "@/context/createStyleHook";
 import { FONTS } from "@/context/fonts";
 
 export const ROW_HEIGHT = 44;
+export const SWIPE_WIDTH = 264;
 /** A figure longer than this shrinks, before it has to wrap. */
 export const LONG_FIGURE = 20;
 /** Below this width the keys leave the tape less than 270 px. */
@@ -15,6 +16,8 @@ export const useRowStyles = createStyleHook(
     const gutter = scaled(24) * fontScale;
     const updateWidth = scaled(76) * fontScale;
     const figure = {
+      // Spares a browser a paint layer for each figure.
+      position: "static",
       maxWidth: "100%",
       textAlign: "right",
       fontFamily: FONTS.regular,
@@ -108,8 +111,12 @@ export const useRowStyles = createStyleHook(
         color: colors.primary,
       },
       swipeActions: {
+        position: "absolute",
+        top: 0,
+        right: 0,
+        bottom: 0,
         flexDirection: "row",
-        width: scaled(264),
+        width: scaled(SWIPE_WIDTH),
         maxWidth: "86%",
       },
       swipeAction: {

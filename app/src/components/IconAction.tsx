@@ -1,4 +1,4 @@
-import { type FC, memo } from "react";
+import { memo } from "react";
 import { Pressable } from "react-native";
 import { Icon } from "react-native-paper";
 
@@ -17,13 +17,13 @@ type IconActionProps = {
 };
 
 /** Not Paper's IconButton: Undo and Redo change with a key, and it is slow to redraw. */
-export const IconAction: FC<IconActionProps> = ({
+export const IconAction = memo(function IconAction({
   icon,
   label,
   onPress,
   isDisabled,
   testID,
-}) => {
+}: IconActionProps) {
   const styles = useScreenStyles();
   const { colors } = useLook();
 
@@ -43,4 +43,4 @@ export const IconAction: FC<IconActionProps> = ({
       <ButtonIcon source={icon} size={24} color={colors.text} />
     </Pressable>
   );
-};
+});

@@ -1,5 +1,7 @@
 import { createStyleHook } from "@/context/createStyleHook";
 import { FONTS } from "@/context/fonts";
+
+import { LAYOUT_BOUNDARY } from "./layoutBoundary";
 import { CONTROL_RADIUS } from "@/context/libraryThemes";
 
 export const useScreenStyles = createStyleHook(
@@ -14,7 +16,7 @@ export const useScreenStyles = createStyleHook(
     } as const;
     return {
       screen: {
-        flex: 1,
+        ...LAYOUT_BOUNDARY,
         backgroundColor: colors.page,
         paddingTop: insets.top,
         paddingLeft: insets.left,

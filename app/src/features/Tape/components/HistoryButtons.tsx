@@ -1,23 +1,27 @@
 import { canRedo, canUndo } from "@paper-tape/common/tape/state";
-import type { FC } from "react";
+import { type FC, useCallback, useDeferredValue } from "react";
 
 import { IconAction } from "@/components/IconAction";
 import { t } from "@/translations/t";
 
 import { useTape, useTapeValue } from "../hooks/useTape";
 
-type HistoryButtonProps = { type: "undo" | "redo" };
+type HistoryButtonProps = { type: "undo" | "redo"; label: string };
 
-const HistoryButton: FC<HistoryButtonProps> = ({ type }) => {
+const HistoryButton: FC<HistoryButtonProps> = ({ type, label }) => {
   const { dispatch } = useTape();
-  const isPossible = useTapeValue(type === "undo" ? canUndo : canRedo);
+  // The tape is drawn first; the button dims or lights up a moment later.
+  const isPossible = useDeferredValue(
+    useTapeValue(type === "undo" ? canUndo : canRedo),
+  );
+  const handlePress = useCallback(() => dispatch({ type }), [dispatch, type]);
 
   return (
     <IconAction
       icon={type}
-      label={t(`general.${type}`)}
+      label={label}
       isDisabled={!isPossible}
-      onPress={() => dispatch({ type })}
+      onPress={handlePress}
       testID={type}
     />
   );
@@ -26,7 +30,7 @@ const HistoryButton: FC<HistoryButtonProps> = ({ type }) => {
 /** For the header of a Calculator. */
 export const HistoryButtons: FC = () => (
   <>
-    <HistoryButton type="undo" />
-    <HistoryButton type="redo" />
+    <HistoryButton type="undo" label={t("general.undo")} />
+    <HistoryButton type="redo" label={t("general.redo")} />
   </>
 );

@@ -1,11 +1,11 @@
 import { type ScreenRow, screenRows } from "@paper-tape/common/share/screen";
 import { rowText } from "@paper-tape/common/share/text";
-import { type FC, useDeferredValue, useMemo } from "react";
+import { type FC, useCallback, useDeferredValue, useMemo } from "react";
 
 import { t } from "@/translations/t";
 
 import { useRowIndex } from "../hooks/useRowIndex";
-import { useTape, useTapeValue } from "../hooks/useTape";
+import { useTapeValue } from "../hooks/useTape";
 import { RowButton, type RowControls } from "./RowButton";
 import { sourceHintOf } from "./RowFace";
 import { ResultContext } from "./RowResult";
@@ -29,9 +29,11 @@ const spokenLabelOf = (row: ScreenRow, index: number): string =>
  */
 export const RowBody: FC<RowControls> = (controls) => {
   const index = useRowIndex();
-  const { format } = useTape();
   const row = useTapeValue(
-    (state) => screenRows(state, format, index, index + 1)[0],
+    useCallback(
+      (state, format) => screenRows(state, format, index, index + 1)[0],
+      [index],
+    ),
   );
 
   // A screen reader's label can follow the paint.
@@ -42,9 +44,11 @@ export const RowBody: FC<RowControls> = (controls) => {
     [spokenRow, spokenIndex],
   );
 
-  // The list lets go of a deleted last row a moment after the tape does.
-  if (!row) return null;
-  const { result, isAlarming, ...parts } = row;
+  // The list hides or reuses a deleted last row a moment after the tape drops
+  // it. Until then it stays as it was: reusing a row is cheaper than making one.
+  const drawnRow = row ?? spokenRow;
+  if (!drawnRow) return null;
+  const { result, isAlarming, ...parts } = drawnRow;
   return (
     <ResultContext value={result}>
       <RowButton {...parts} {...controls} spokenLabel={spokenLabel} />

@@ -56,7 +56,7 @@ export const RowButton = memo(function RowButton({
         ]}
         {...rightClickProps(handleMenu)}
       >
-        <RowFace row={row} />
+        <RowFace {...row} />
       </Pressable>
       {row.sourceNumber > 0 && row.sourceResult !== ERROR && !isReadOnly && (
         <UpdateButton index={index} />

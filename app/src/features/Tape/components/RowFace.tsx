@@ -1,5 +1,5 @@
 import type { ScreenRow } from "@paper-tape/common/share/screen";
-import type { FC } from "react";
+import { memo } from "react";
 import { Text, View } from "react-native";
 
 import { t } from "@/translations/t";
@@ -21,9 +21,7 @@ export const sourceHintOf = ({
       })
     : "";
 
-type RowFaceProps = { row: RowParts };
-
-export const RowFace: FC<RowFaceProps> = ({ row }) => {
+export const RowFace = memo(function RowFace(row: RowParts) {
   const styles = useRowStyles();
 
   return (
@@ -56,4 +54,4 @@ export const RowFace: FC<RowFaceProps> = ({ row }) => {
       {row.isEditing && <View style={styles.editMark} />}
     </>
   );
-};
+});

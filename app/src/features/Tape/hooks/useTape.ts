@@ -1,9 +1,10 @@
 import type { NumberFormat } from "@paper-tape/common/format/numberFormat";
 import type { TapeAction } from "@paper-tape/common/tape/reducer";
 import type { TapeState } from "@paper-tape/common/tape/state";
-import { createContext, use } from "react";
-import { type StoreApi, useStore } from "zustand";
-import { useShallow } from "zustand/react/shallow";
+import { createContext, use, useCallback } from "react";
+import type { StoreApi } from "zustand";
+import { shallow } from "zustand/shallow";
+import { useStoreWithEqualityFn } from "zustand/traditional";
 
 /** A store rather than a value, so that a key redraws only what it changed. */
 export type TapeStore = Pick<
@@ -27,11 +28,17 @@ export const useTape = (): TapeControl => {
   return control;
 };
 
-/** Redraws when the selected value, or one of its fields, changes. */
+/**
+ * Redraws when the selected value, or one of its fields, changes. A `select`
+ * that stays the same function runs once for each state.
+ */
 export const useTapeValue = <Value>(
-  select: (state: TapeState) => Value,
-): Value =>
-  useStore(
-    useTape().store,
-    useShallow(({ state }) => select(state)),
+  select: (state: TapeState, format: NumberFormat) => Value,
+): Value => {
+  const { store, format } = useTape();
+  const selectFromStore = useCallback(
+    ({ state }: { state: TapeState }) => select(state, format),
+    [select, format],
   );
+  return useStoreWithEqualityFn(store, selectFromStore, shallow);
+};

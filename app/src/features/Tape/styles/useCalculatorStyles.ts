@@ -1,3 +1,5 @@
+import { CENTRED_COLUMN } from "@/components/styles/centredColumn";
+import { LAYOUT_BOUNDARY } from "@/components/styles/layoutBoundary";
 import { createStyleHook } from "@/context/createStyleHook";
 import { FONTS } from "@/context/fonts";
 
@@ -13,7 +15,7 @@ export const useCalculatorStyles = createStyleHook(
     };
     return {
       calculator: { flex: 1, flexDirection: isLandscape ? "row" : "column" },
-      readOnly: { flex: 1, width: "100%", maxWidth: 760, alignSelf: "center" },
+      readOnly: { ...CENTRED_COLUMN, flex: 1 },
       tapeSide: {
         flex: 1,
         // Beside the wash, the shapes behind the screen would end in a cut edge.
@@ -29,7 +31,7 @@ export const useCalculatorStyles = createStyleHook(
         backgroundColor: colors.paper,
         overflow: "hidden",
       },
-      list: { flex: 1 },
+      list: LAYOUT_BOUNDARY,
       hintSlot: {
         position: "absolute",
         inset: 0,

@@ -186,12 +186,12 @@ await check("Android: the widget's receiver, and its library's patch", () => {
   const library = androidLibraries().find((folder) =>
     folder.includes("react-native-android-widget"),
   );
-  const source = read(
-    library,
-    "src/main/java/com/reactnativeandroidwidget/RNWidget.java",
-  );
+  const sources = join(library, "src/main/java/com/reactnativeandroidwidget");
   assert.ok(
-    source.includes("getImageSecret"),
+    read(sources, "RNWidget.java").includes("getImageSecret") &&
+      read(sources, "RNWidgetJsCommunication.java").includes(
+        "APPEND_OR_REPLACE",
+      ),
     "Run `npm install`, which applies app/patches.",
   );
 });

@@ -1,26 +1,19 @@
-// Bundles the app for both phones and generates both native projects, then
-// checks what they hold and ask for. Needs no SDK, and compiles nothing native.
+// Checks what both phones' bundles and native projects hold and ask for.
+// Compiles nothing native.
 import assert from "node:assert/strict";
-import { execFileSync } from "node:child_process";
-import {
-  cpSync,
-  existsSync,
-  mkdtempSync,
-  readdirSync,
-  readFileSync,
-  rmSync,
-  symlinkSync,
-} from "node:fs";
-import { createRequire } from "node:module";
-import { tmpdir } from "node:os";
+import { existsSync, readdirSync } from "node:fs";
 import { basename, join } from "node:path";
-import { fileURLToPath } from "node:url";
 
-const ROOT = fileURLToPath(new URL("..", import.meta.url));
-const APP = join(ROOT, "app");
-const require = createRequire(join(APP, "index.ts"));
-const { AndroidConfig } = require("@expo/config-plugins");
-const plist = require("@expo/plist").default;
+import {
+  androidLibraries,
+  appConfig,
+  bundleFor,
+  expoModules,
+  prebuild,
+  read,
+  readManifest,
+  readPlist,
+} from "./phoneProjects.mjs";
 
 /** Every permission that the app may have on Android, and what needs it. */
 const PERMISSIONS = {
@@ -30,28 +23,6 @@ const PERMISSIONS = {
   "android.permission.ACCESS_NETWORK_STATE": "Play billing and widget jobs",
   "com.android.vending.BILLING": "buying Pro",
 };
-
-const work = mkdtempSync(join(tmpdir(), "paper-tape-phones-"));
-process.on("exit", () => rmSync(work, { recursive: true, force: true }));
-
-const read = (...path) => readFileSync(join(...path), "utf8");
-
-const run = (cwd, bin, ...args) =>
-  execFileSync(
-    process.execPath,
-    [require.resolve(`expo/bin/${bin}`), ...args],
-    {
-      cwd,
-      encoding: "utf8",
-      maxBuffer: Infinity,
-      env: {
-        ...process.env,
-        CI: "1",
-        EXPO_OFFLINE: "1",
-        EXPO_NO_TELEMETRY: "1",
-      },
-    },
-  );
 
 const check = async (name, test) => {
   try {
@@ -63,71 +34,16 @@ const check = async (name, test) => {
   }
 };
 
-const bundleFor = (platform) => {
-  const output = join(work, `${platform}-bundle`);
-  run(
-    APP,
-    "cli",
-    "export",
-    "--platform",
-    platform,
-    "--no-bytecode",
-    "--output-dir",
-    output,
-  );
-  const { fileMetadata } = JSON.parse(read(output, "metadata.json"));
-  return read(output, fileMetadata[platform].bundle);
-};
-
-/** Prebuild writes into the project, so it gets a copy. */
-const prebuild = () => {
-  const copy = join(work, "app");
-  const skipped = ["ios", "android", "dist", ".expo", "node_modules"].map(
-    (name) => join(APP, name),
-  );
-  cpSync(APP, copy, {
-    recursive: true,
-    filter: (path) => !skipped.includes(path),
-  });
-  symlinkSync(
-    join(ROOT, "node_modules"),
-    join(work, "node_modules"),
-    "junction",
-  );
-  run(copy, "cli", "prebuild", "--no-install");
-  return { ios: join(copy, "ios"), android: join(copy, "android") };
-};
-
-const autolinking = (...args) =>
-  JSON.parse(run(APP, "autolinking", ...args, "--json"));
-
-const expoModules = (platform) =>
-  autolinking("resolve", "--platform", platform).modules;
-
-/** The folders of all that Gradle builds beside the app. */
-const androidLibraries = () => [
-  ...expoModules("android").flatMap(({ projects }) =>
-    projects.map(({ sourceDir }) => sourceDir),
-  ),
-  ...Object.values(
-    autolinking("react-native-config", "--platform", "android").dependencies,
-  ).flatMap(({ platforms }) => platforms.android?.sourceDir ?? []),
-];
-
-const readManifest = async (path) =>
-  (await AndroidConfig.Manifest.readAndroidManifestAsync(path)).manifest;
-
 const permissionsIn = (manifest) =>
   Object.keys(manifest)
     .filter((tag) => tag.startsWith("uses-permission"))
     .flatMap((tag) => manifest[tag].map(({ $ }) => $));
 
-const appId = JSON.parse(run(APP, "cli", "config", "--json")).ios
-  .bundleIdentifier;
+const appId = appConfig().ios.bundleIdentifier;
 const { ios, android } = prebuild();
 const iosApp = join(ios, "PaperTape");
 const iosWidget = join(ios, "ExpoWidgetsTarget");
-const info = plist.parse(read(iosApp, "Info.plist"));
+const info = readPlist(iosApp, "Info.plist");
 const manifest = await readManifest(
   join(android, "app/src/main/AndroidManifest.xml"),
 );
@@ -144,8 +60,9 @@ await check(
   "iOS: the App Group is the only entitlement of app and widget",
   () => {
     for (const target of [iosApp, iosWidget]) {
-      const entitlements = plist.parse(
-        read(target, `${basename(target)}.entitlements`),
+      const entitlements = readPlist(
+        target,
+        `${basename(target)}.entitlements`,
       );
       assert.deepEqual(
         { ...entitlements },

@@ -26,12 +26,12 @@ const results = (page) => async () => {
 };
 const expectResults = (page, text) => expect.poll(results(page)).toBe(text);
 
-const swipe = async (page, number) => {
-  await row(page, number).hover();
+const swipe = async (page, number, distance = -280) => {
+  await row(page, number).getByTestId("row-result").hover();
   const { x, y, width } = await row(page, number).boundingBox();
   await page.mouse.move(x + width - 30, y + 20);
   await page.mouse.down();
-  await page.mouse.move(x + 60, y + 20, { steps: 8 });
+  await page.mouse.move(x + width - 30 + distance, y + 20, { steps: 8 });
   await page.mouse.up();
 };
 
@@ -137,6 +137,32 @@ test("a swipe duplicates and deletes, and the snackbar undoes", async ({
   await expectResults(page, "1.00 3.00 5.00 8.00 8.00");
   await page.getByTestId("redo").click();
   await expectResults(page, "1.00 3.00 5.00 5.00");
+});
+
+test("a swiped row shows all its actions, and closes on a tap, a drag or a key", async ({
+  page,
+}) => {
+  await type(page, "1 + 2 + 3 =");
+  const leftEdge = async () => (await row(page, 2).boundingBox()).x;
+  const shut = await leftEdge();
+  const firstAction = page.getByTestId("swipe-copy-line");
+  const gapToActions = async () => {
+    const { x, width } = await row(page, 2).boundingBox();
+    return Math.round((await firstAction.boundingBox()).x - x - width);
+  };
+
+  for (const close of [
+    () => resultOfRow(page, 2).click(),
+    () => swipe(page, 2, 120),
+    () => type(page, "+"),
+  ]) {
+    await swipe(page, 2, -90);
+    await expect.poll(gapToActions).toBe(0);
+    await close();
+    await expect(firstAction).toBeHidden();
+    await expect.poll(leftEdge).toBe(shut);
+    await expect(page.getByTestId("key-equals")).toHaveText("=");
+  }
 });
 
 test("a long press opens the menu: insert, add up totals, copy", async ({

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { createAudioPlayer } from "expo-audio";
 import * as Clipboard from "expo-clipboard";
 import * as Haptics from "expo-haptics";
@@ -9,6 +9,8 @@ import {
   Dimensions,
   Platform,
 } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+import { fireGestureHandler } from "react-native-gesture-handler/lib/commonjs/jestUtils";
 
 import { useSettings } from "@/state/settings";
 import { disk } from "@/testing/fakeStorage";
@@ -81,6 +83,24 @@ test("the clipboard takes a result and gives a column", async () => {
   await settle();
   await press("action-paste");
   expect(resultOfRow(5)).toHaveTextContent("6.50");
+});
+
+test("a short drag leaves a row shut, and a long one shows its actions", async () => {
+  const drag = async (translationX) => {
+    const { props } = screen
+      .UNSAFE_getAllByType(GestureDetector)
+      .find((detector) => within(detector).queryByTestId("row-2"));
+    const [pan] = props.gesture.toGestureArray();
+    act(() => fireGestureHandler(pan, [{ translationX, velocityX: 0 }]));
+    await settle();
+  };
+  await type("1 + 2 + 3 =");
+  await drag(-20);
+  expect(screen.queryByTestId("swipe-delete")).toBeNull();
+  await drag(-90);
+  await press("swipe-delete");
+  expect(resultOfRow(3)).toHaveTextContent("4.00");
+  expect(screen.queryByTestId("swipe-delete")).toBeNull();
 });
 
 test("a hardware keyboard types and undoes", async () => {

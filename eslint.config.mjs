@@ -83,6 +83,8 @@ export default defineConfig(
     settings: { react: { version: "19" } },
     rules: {
       "react/prop-types": "off",
+      // Words belong in translations/.
+      "react/jsx-no-literals": ["error", { allowedStrings: ["(", ")"] }],
       "react-native/no-inline-styles": "error",
     },
   },

@@ -3,7 +3,7 @@ import type { FC } from "react";
 import { Pressable, ScrollView, Text, View } from "react-native";
 import { Icon } from "react-native-paper";
 
-import { useLook } from "@/context/ThemeContext";
+import { useLook } from "@/context/LookContext";
 import { useIsPro } from "@/state/pro";
 import { t } from "@/translations/t";
 

@@ -2,7 +2,7 @@ import { memo } from "react";
 import { Pressable } from "react-native";
 import { Icon } from "react-native-paper";
 
-import { useLook } from "@/context/ThemeContext";
+import { useLook } from "@/context/LookContext";
 
 import { useScreenStyles } from "./styles/useScreenStyles";
 

@@ -2,7 +2,7 @@ import type { FC, ReactNode } from "react";
 import { ScrollView } from "react-native";
 import { Icon, Text } from "react-native-paper";
 
-import { useLook } from "@/context/ThemeContext";
+import { useLook } from "@/context/LookContext";
 
 import { OutlinedCard } from "./OutlinedCard";
 import { useScreenStyles } from "./styles/useScreenStyles";

@@ -20,35 +20,32 @@ import { applyColorScheme } from "@/device/colorScheme";
 import { useIsPro } from "@/state/pro";
 import { useSettings } from "@/state/settings";
 
-import { useLayout } from "./LayoutContext";
 import { paperThemeOf } from "./libraryThemes";
 import { type Look, resolveLook } from "./look/look";
 import { paperIcon } from "./paperIcon";
+import { useViewport } from "./ViewportContext";
 
 const PAPER_SETTINGS = { icon: paperIcon };
 
-const ThemeContext = createContext(
+const LookContext = createContext(
   resolveLook(useSettings.getInitialState(), false, false),
 );
 
-export const useLook = (): Look => use(ThemeContext);
+export const useLook = (): Look => use(LookContext);
 
-type ThemeProviderProps = {
+type LookProviderProps = {
   /** Drawn above the dialogs and menus that the children open. */
   topLayer: ReactNode;
   children: ReactNode;
 };
 
-export const ThemeProvider: FC<ThemeProviderProps> = ({
-  topLayer,
-  children,
-}) => {
+export const LookProvider: FC<LookProviderProps> = ({ topLayer, children }) => {
   const mode = useSettings((state) => state.mode);
   const skinId = useSettings((state) => state.skinId);
   const themeId = useSettings((state) => state.themeId);
   const accent = useSettings((state) => state.accent);
   const isPro = useIsPro();
-  const layout = useLayout();
+  const viewport = useViewport();
   const isMotionReduced = useReducedMotion();
   const systemScheme = useColorScheme();
   const isDark = (mode === "auto" ? systemScheme : mode) === "dark";
@@ -58,8 +55,8 @@ export const ThemeProvider: FC<ThemeProviderProps> = ({
     [skinId, themeId, accent, isPro, isDark],
   );
   const paperTheme = useMemo(
-    () => paperThemeOf(look, layout, isMotionReduced),
-    [look, layout, isMotionReduced],
+    () => paperThemeOf(look, viewport, isMotionReduced),
+    [look, viewport, isMotionReduced],
   );
 
   useEffect(() => applyColorScheme(mode), [mode]);
@@ -69,7 +66,7 @@ export const ThemeProvider: FC<ThemeProviderProps> = ({
   }, [look]);
 
   return (
-    <ThemeContext value={look}>
+    <LookContext value={look}>
       <StatusBar style={isDark ? "light" : "dark"} />
       <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
         {/* Again, as PaperProvider resets a theme's animation scale. */}
@@ -78,6 +75,6 @@ export const ThemeProvider: FC<ThemeProviderProps> = ({
           {topLayer}
         </PaperTheme>
       </PaperProvider>
-    </ThemeContext>
+    </LookContext>
   );
 };

@@ -7,7 +7,7 @@ import {
 
 const TABLET_SHORT_SIDE = 600;
 
-export type Layout = {
+export type Viewport = {
   width: number;
   height: number;
   isLandscape: boolean;
@@ -19,21 +19,21 @@ export type Layout = {
   scaled: (size: number) => number;
 };
 
-const LayoutContext = createContext<Layout | null>(null);
+const ViewportContext = createContext<Viewport | null>(null);
 
-export const useLayout = (): Layout => {
-  const layout = use(LayoutContext);
-  if (!layout) throw new Error("LayoutProvider is missing");
-  return layout;
+export const useViewport = (): Viewport => {
+  const viewport = use(ViewportContext);
+  if (!viewport) throw new Error("ViewportProvider is missing");
+  return viewport;
 };
 
-type LayoutProviderProps = { children: ReactNode };
+type ViewportProviderProps = { children: ReactNode };
 
-export const LayoutProvider: FC<LayoutProviderProps> = ({ children }) => {
+export const ViewportProvider: FC<ViewportProviderProps> = ({ children }) => {
   const { width, height, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
 
-  const layout = useMemo((): Layout => {
+  const viewport = useMemo((): Viewport => {
     const isTablet = Math.min(width, height) >= TABLET_SHORT_SIDE;
     return {
       width,
@@ -46,5 +46,5 @@ export const LayoutProvider: FC<LayoutProviderProps> = ({ children }) => {
     };
   }, [width, height, fontScale, insets]);
 
-  return <LayoutContext value={layout}>{children}</LayoutContext>;
+  return <ViewportContext value={viewport}>{children}</ViewportContext>;
 };

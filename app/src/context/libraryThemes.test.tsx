@@ -3,15 +3,15 @@ import { Dimensions } from "react-native";
 import { useTheme } from "react-native-paper";
 import { useReducedMotion } from "react-native-reanimated";
 
-import { LayoutProvider } from "./LayoutContext";
-import { ThemeProvider } from "./ThemeContext";
+import { LookProvider } from "./LookContext";
+import { ViewportProvider } from "./ViewportContext";
 
 jest.mock("react-native-reanimated", () => ({ useReducedMotion: jest.fn() }));
 
 const wrapper = ({ children }) => (
-  <LayoutProvider>
-    <ThemeProvider>{children}</ThemeProvider>
-  </LayoutProvider>
+  <ViewportProvider>
+    <LookProvider>{children}</LookProvider>
+  </ViewportProvider>
 );
 const paperTheme = () => renderHook(useTheme, { wrapper }).result.current;
 

@@ -11,8 +11,8 @@ import {
 } from "react-native-paper";
 
 import { FONTS } from "./fonts";
-import type { Layout } from "./LayoutContext";
 import type { Look } from "./look/look";
+import type { Viewport } from "./ViewportContext";
 
 /** Of buttons and text fields. */
 export const CONTROL_RADIUS = 12;
@@ -22,7 +22,7 @@ const regular = configureFonts({
 });
 const SEMIBOLD = /^(headlineSmall|title.*|labelLarge)$/;
 
-const fontsOf = (scaled: Layout["scaled"]): MD3Theme["fonts"] => {
+const fontsOf = (scaled: Viewport["scaled"]): MD3Theme["fonts"] => {
   const plain = { ...regular.default, fontSize: scaled(14) };
   const fonts = { ...regular, default: plain };
   for (const variant of Object.keys(regular) as (keyof typeof regular)[]) {
@@ -40,7 +40,7 @@ const fontsOf = (scaled: Layout["scaled"]): MD3Theme["fonts"] => {
 
 export const paperThemeOf = (
   { isDark, colors }: Look,
-  { scaled }: Layout,
+  { scaled }: Viewport,
   isMotionReduced: boolean,
 ): MD3Theme => {
   const base = isDark ? MD3DarkTheme : MD3LightTheme;

@@ -10,7 +10,7 @@ export const STORAGE_KEYS = {
   card: "paper-tape/card/",
   /** Android's widget state, followed by the record's name. */
   widget: "paper-tape/widget/",
-  widgetReceipt: "paper-tape/widget-receipt",
+  widgetAcknowledgement: "paper-tape/widget-receipt",
   /** What the widget held that could not be merged, followed by its name. */
   widgetUnreadable: "paper-tape/widget-unreadable/",
 } as const;

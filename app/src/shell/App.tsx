@@ -8,8 +8,8 @@ import { ActionButton } from "@/components/ActionButton";
 import { MessageCard } from "@/components/MessageCard";
 import { NoticeBar } from "@/components/NoticeBar";
 import { Screen } from "@/components/Screen";
-import { LayoutProvider } from "@/context/LayoutContext";
-import { ThemeProvider } from "@/context/ThemeContext";
+import { LookProvider } from "@/context/LookContext";
+import { ViewportProvider } from "@/context/ViewportContext";
 import { queryClient } from "@/features/Share/services/queryClient";
 import { t } from "@/translations/t";
 
@@ -24,9 +24,9 @@ export const App: FC = () => {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <KeyboardProvider>
-          <LayoutProvider>
+          <ViewportProvider>
             <QueryClientProvider client={queryClient}>
-              <ThemeProvider topLayer={<NoticeBar />}>
+              <LookProvider topLayer={<NoticeBar />}>
                 {startUp.status === "ready" ? (
                   <Navigator resumed={startUp.resumed} />
                 ) : (
@@ -42,9 +42,9 @@ export const App: FC = () => {
                     </MessageCard>
                   </Screen>
                 )}
-              </ThemeProvider>
+              </LookProvider>
             </QueryClientProvider>
-          </LayoutProvider>
+          </ViewportProvider>
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

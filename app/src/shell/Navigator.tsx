@@ -6,7 +6,7 @@ import { type FC, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { navigationThemeOf } from "@/context/libraryThemes";
-import { useLook } from "@/context/ThemeContext";
+import { useLook } from "@/context/LookContext";
 import { usePurchaseWatcher } from "@/features/Pro/hooks/usePurchaseWatcher";
 import { useWidgetSync } from "@/features/Widget/hooks/useWidgetSync";
 import { useOverlays } from "@/state/overlays";

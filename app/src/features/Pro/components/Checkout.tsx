@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { Icon, Text } from "react-native-paper";
 
 import { ActionButton } from "@/components/ActionButton";
-import { useLook } from "@/context/ThemeContext";
+import { useLook } from "@/context/LookContext";
 import { announce } from "@/device/announce";
 import { useIsPro } from "@/state/pro";
 import { t } from "@/translations/t";

@@ -1,10 +1,10 @@
 import { glyphOfKey, roleOfKey } from "@paper-tape/common/tape/keypad";
-import { LinearGradient } from "expo-linear-gradient";
-import { type FC, memo } from "react";
-import { Text, View, type ViewProps } from "react-native";
+import { memo } from "react";
+import { Text, View } from "react-native";
 
+import { Wash } from "@/components/Wash";
 import { type Look, resolveLook } from "@/context/look/look";
-import { useLook } from "@/context/ThemeContext";
+import { useLook } from "@/context/LookContext";
 import type { LookChoice } from "@/state/settings";
 
 import { previewStylesOf } from "../styles/previewStyles";
@@ -17,17 +17,6 @@ const KEY_ROWS = [
 /** Locked looks are previewed as they would be with Pro. */
 const usePreviewLook = (choice: LookChoice): Look =>
   resolveLook(choice, true, useLook().isDark);
-
-type WashProps = ViewProps & { look: Look };
-
-const Wash: FC<WashProps> = ({ look, ...props }) => (
-  <LinearGradient
-    colors={look.keypad.wash}
-    start={[0, 1]}
-    end={[1, 0.3]}
-    {...props}
-  />
-);
 
 export const SkinPreview = memo(function SkinPreview(choice: LookChoice) {
   const look = usePreviewLook(choice);

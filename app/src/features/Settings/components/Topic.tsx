@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { Icon, Text } from "react-native-paper";
 
 import { OutlinedCard } from "@/components/OutlinedCard";
-import { useLook } from "@/context/ThemeContext";
+import { useLook } from "@/context/LookContext";
 
 import { useSettingsStyles } from "../styles/useSettingsStyles";
 

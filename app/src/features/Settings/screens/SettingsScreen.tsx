@@ -7,7 +7,7 @@ import { ActionButton } from "@/components/ActionButton";
 import { Header } from "@/components/Header";
 import { OutlinedCard } from "@/components/OutlinedCard";
 import { Screen } from "@/components/Screen";
-import { useLook } from "@/context/ThemeContext";
+import { useLook } from "@/context/LookContext";
 import { useIsPro } from "@/state/pro";
 import { useSettings } from "@/state/settings";
 import { t } from "@/translations/t";

@@ -3,7 +3,7 @@ import { Pressable } from "react-native";
 import { Icon, Text } from "react-native-paper";
 import { useStore } from "zustand";
 
-import { useLook } from "@/context/ThemeContext";
+import { useLook } from "@/context/LookContext";
 import { DeleteSheetDialog } from "@/features/Sheets/components/DeleteSheetDialog";
 import { deleteSheet } from "@/state/sheets/library";
 import type { SheetStore } from "@/state/sheets/sheet";

@@ -4,7 +4,7 @@ import { type ButtonProps, Text } from "react-native-paper";
 
 import { ActionButton } from "@/components/ActionButton";
 import { Dialog } from "@/components/Dialog";
-import { useLook } from "@/context/ThemeContext";
+import { useLook } from "@/context/LookContext";
 import { relayAddress } from "@/device/relayAddress";
 import { lineCountText } from "@/features/Sheets/services/lineCountText";
 import { useNumberFormat } from "@/state/pro";

@@ -3,7 +3,7 @@ import { Text } from "react-native-paper";
 
 import { ActionButton } from "@/components/ActionButton";
 import { Dialog } from "@/components/Dialog";
-import { useLook } from "@/context/ThemeContext";
+import { useLook } from "@/context/LookContext";
 import { showNotice } from "@/state/notices";
 import { t } from "@/translations/t";
 

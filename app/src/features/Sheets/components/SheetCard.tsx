@@ -12,7 +12,7 @@ import { Icon } from "react-native-paper";
 
 import { IconAction } from "@/components/IconAction";
 import { OutlinedCard } from "@/components/OutlinedCard";
-import { useLook } from "@/context/ThemeContext";
+import { useLook } from "@/context/LookContext";
 import { rightClickProps } from "@/device/rightClick";
 import { useNumberFormat } from "@/state/pro";
 import type { ReadableCard } from "@/state/sheets/cards";

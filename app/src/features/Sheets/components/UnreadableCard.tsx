@@ -4,7 +4,7 @@ import { Icon } from "react-native-paper";
 
 import { IconAction } from "@/components/IconAction";
 import { OutlinedCard } from "@/components/OutlinedCard";
-import { useLook } from "@/context/ThemeContext";
+import { useLook } from "@/context/LookContext";
 import { t } from "@/translations/t";
 
 import { useSheetsStyles } from "../styles/useSheetsStyles";

@@ -3,8 +3,9 @@ import { type FC, useState } from "react";
 import { View } from "react-native";
 
 import { ActionMenu } from "@/components/ActionMenu";
-import { useLayout } from "@/context/LayoutContext";
-import { useLook } from "@/context/ThemeContext";
+import { Wash } from "@/components/Wash";
+import { useLook } from "@/context/LookContext";
+import { useViewport } from "@/context/ViewportContext";
 import { t } from "@/translations/t";
 
 import { useTape } from "../hooks/useTape";
@@ -18,8 +19,9 @@ import { Keypad } from "./Keypad";
 /** Everything that types: the display and the keys, over the skin's wash. */
 export const KeyPanel: FC = () => {
   const styles = useCalculatorStyles();
-  const { colors, keypad } = useLook();
-  const { isLandscape } = useLayout();
+  const look = useLook();
+  const { colors, keypad } = look;
+  const { isLandscape } = useViewport();
   const control = useTape();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
@@ -28,12 +30,7 @@ export const KeyPanel: FC = () => {
 
   return (
     <View style={[styles.panel, !keypad.isFaded && styles.edgedPanel]}>
-      <LinearGradient
-        colors={keypad.wash}
-        start={[0, 1]}
-        end={[1, 0.3]}
-        style={styles.wash}
-      />
+      <Wash look={look} style={styles.wash} />
       {keypad.isFaded && (
         <LinearGradient
           colors={[colors.page, `${colors.page}00`]}

@@ -8,7 +8,7 @@ import type { TapeState } from "@paper-tape/common/tape/state";
 import { type FC, useMemo } from "react";
 import { View } from "react-native";
 
-import { useLayout } from "@/context/LayoutContext";
+import { useViewport } from "@/context/ViewportContext";
 import { tapHaptic } from "@/device/haptics";
 import { playKeySound } from "@/device/sound";
 import { useSettings } from "@/state/settings";
@@ -29,7 +29,7 @@ const giveFeedback = (): void => {
 
 export const Keypad: FC = () => {
   const styles = useKeypadStyles();
-  const { isLandscape } = useLayout();
+  const { isLandscape } = useViewport();
   const { dispatch, format } = useTape();
   const isEditing = useTapeValue(isEditingLine);
   const angle = useSettings((state) => state.angle);

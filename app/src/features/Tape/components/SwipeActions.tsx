@@ -2,7 +2,7 @@ import { type FC, useEffect, useState } from "react";
 import { Pressable, Text } from "react-native";
 import { Icon } from "react-native-paper";
 
-import { useLook } from "@/context/ThemeContext";
+import { useLook } from "@/context/LookContext";
 import { t } from "@/translations/t";
 
 import { useRowIndex } from "../hooks/useRowIndex";

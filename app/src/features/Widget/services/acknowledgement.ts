@@ -17,11 +17,14 @@ const acknowledgementSchema = z.object({
 /** One that can't be read is made again, from the Widget sheet. */
 export const readAcknowledgement = async (): Promise<Acknowledgement> =>
   decodeRecord(
-    (await storage.getItem(STORAGE_KEYS.widgetReceipt)) ?? "",
+    (await storage.getItem(STORAGE_KEYS.widgetAcknowledgement)) ?? "",
     acknowledgementSchema,
   ) ?? NO_ACKNOWLEDGEMENT;
 
 export const writeAcknowledgement = (
   acknowledgement: Acknowledgement,
 ): Promise<void> =>
-  storage.setItem(STORAGE_KEYS.widgetReceipt, encodeRecord(acknowledgement));
+  storage.setItem(
+    STORAGE_KEYS.widgetAcknowledgement,
+    encodeRecord(acknowledgement),
+  );

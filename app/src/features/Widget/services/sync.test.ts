@@ -195,7 +195,7 @@ test("an unreadable Widget sheet is kept, and a new one begins", async () => {
 test("a lost acknowledgement doubles nothing", async () => {
   await homeScreen.type("1 = 2 =");
   await app.syncWidget();
-  disk.records.set(STORAGE_KEYS.widgetReceipt, "{damaged");
+  disk.records.set(STORAGE_KEYS.widgetAcknowledgement, "{damaged");
   await homeScreen.type("3 =");
   await (await launch()).syncWidget();
   expect(storedTotals()).toEqual(["1", "2", "3"]);

@@ -20,19 +20,23 @@ const ERROR_CELL =
   /(?:^|\t)[ "]*#(?:#+|[¡¿]?\p{Lu}[\p{Lu}\d/_.]+[!?]?)[ "]*(?:\t|$)/u;
 /** How accounts write zero: `-`, `$-`. */
 const NIL_CELL = /^[\s\p{Sc}]*[-−–—][\s\p{Sc}]*$/u;
+/** Tabs that only ever begin a line are an indent. */
+const TAB_AFTER_TEXT = /\S *\t/;
 const LONGEST_AMOUNT = 200;
 const QUOTED_LENGTH = 40;
+
+type LineFault =
+  | "notAnAmount"
+  | "tooManyDigits"
+  | "ambiguous"
+  | "severalColumns"
+  | "errorCell"
+  | "total";
 
 type PasteRefusal =
   | { reason: "noAmount" | "tooManyLines" }
   | {
-      reason:
-        | "notAnAmount"
-        | "tooManyDigits"
-        | "ambiguous"
-        | "severalColumns"
-        | "errorCell"
-        | "total";
+      reason: LineFault;
       /** Counted from 1, blank lines included. */
       line: number;
       text: string;
@@ -63,7 +67,11 @@ const linesToRead = (pasted: string): PastedLine[] => {
   return lines;
 };
 
-const quoteOf = ({ line, text }: PastedLine) => ({
+const refusal = (
+  reason: LineFault,
+  { line, text }: PastedLine,
+): PasteRefusal => ({
+  reason,
   line,
   text: text.length > QUOTED_LENGTH ? `${text.slice(0, QUOTED_LENGTH)}…` : text,
 });
@@ -115,34 +123,33 @@ export const parsePaste = (pasted: string, ownMark: string): Paste => {
   const marks = new Set(column.flatMap(markShownBy));
   const [mark = ownMark === "," ? "," : "."] = marks;
 
+  const hasColumns = TAB_AFTER_TEXT.test(pasted);
   const amounts: string[] = [];
   let amountCell: number | undefined;
   for (const [index, pastedLine] of lines.entries()) {
-    const { line, raw } = pastedLine;
+    const { raw } = pastedLine;
     const readings: Readings = column[index] ?? {};
-    const quote = quoteOf(pastedLine);
-    if (ERROR_CELL.test(raw)) return { reason: "errorCell", ...quote };
+    if (ERROR_CELL.test(raw)) return refusal("errorCell", pastedLine);
 
-    // A selection often begins after the first line's indent.
-    if (line > 1 || raw.includes("\t")) {
+    if (hasColumns) {
       const cell = cellOfNumber(raw);
       amountCell ??= cell;
       if (cell === undefined || cell !== amountCell)
-        return { reason: "severalColumns", ...quote };
+        return refusal("severalColumns", pastedLine);
     }
 
     const read = readings[mark] ?? readings["."] ?? readings[","];
-    if (!read) return { reason: "notAnAmount", ...quote };
+    if (!read) return refusal("notAnAmount", pastedLine);
 
     const hasTwoMeanings =
       markShownBy(readings).length === 0 && readings["."] !== readings[","];
     if (hasTwoMeanings && marks.size > 1)
-      return { reason: "ambiguous", ...quote };
+      return refusal("ambiguous", pastedLine);
 
     const amount = read.replace(/(\.\d{12})0+$/, "$1");
-    if (!fitsTheTape(amount)) return { reason: "tooManyDigits", ...quote };
+    if (!fitsTheTape(amount)) return refusal("tooManyDigits", pastedLine);
     amounts.push(toOperand(amount));
   }
   const total = findTotal(lines, amounts);
-  return total ? { reason: "total", ...quoteOf(total) } : { amounts };
+  return total ? refusal("total", total) : { amounts };
 };

@@ -1,8 +1,8 @@
 import { createStyleHook } from "@/context/createStyleHook";
 import { FONTS } from "@/context/fonts";
+import { CONTROL_RADIUS } from "@/context/libraryThemes";
 
 import { LAYOUT_BOUNDARY } from "./layoutBoundary";
-import { CONTROL_RADIUS } from "@/context/libraryThemes";
 
 export const useScreenStyles = createStyleHook(
   ({ colors }, { insets, scaled }) => {

@@ -7,12 +7,13 @@ import { t } from "@/translations/t";
 import { useTapeValue } from "../hooks/useTape";
 import { useCalculatorStyles } from "../styles/useCalculatorStyles";
 
+const CAPTIONS = { subtotal: t("tape.subtotal"), total: t("tape.total") };
 const LONG_ENTRY = 11;
 const VERY_LONG_ENTRY = 22;
 const LARGEST_SCALE = 1.5;
 
 type CaptionProps = {
-  kind: "subtotal" | "total";
+  kind: keyof typeof CAPTIONS;
   editedNumber: number;
   hasMemory: boolean;
 };
@@ -28,7 +29,7 @@ const Caption = memo(function Caption({
     <Text maxFontSizeMultiplier={LARGEST_SCALE} style={styles.caption}>
       {editedNumber
         ? t(`tape.editing.${kind}`, { number: String(editedNumber) })
-        : t(`tape.${kind}`)}
+        : CAPTIONS[kind]}
       {"  "}
       {hasMemory && (
         <Text style={styles.memory} testID="memory">

@@ -1,4 +1,5 @@
 import { readoutOf } from "@paper-tape/common/share/screen";
+import type { TapeState } from "@paper-tape/common/tape/state";
 import { useEffect } from "react";
 
 import { announce } from "@/device/announce";
@@ -6,20 +7,21 @@ import { t } from "@/translations/t";
 
 import type { TapeControl } from "./useTape";
 
+/** Long enough for the total to be drawn first. */
+const DELAY_MS = 100;
+
 /** Tells a screen reader each new total, and a total that an edit changed. */
 export const useTotalAnnouncer = ({ store, format }: TapeControl): void => {
-  useEffect(
-    () =>
-      store.subscribe(({ state }, { state: before }) => {
-        if (state.finished === before.finished) return;
-        const wasEditing = before.draft?.mode === "edit";
-        const { caption, subtotal } = readoutOf(
-          wasEditing ? before : state,
-          format,
-        );
-        if (caption === "total")
-          announce(t("tape.announceTotal", { total: subtotal }));
-      }),
-    [store, format],
-  );
+  useEffect(() => {
+    const announceTotal = (state: TapeState): void => {
+      const { caption, subtotal } = readoutOf(state, format);
+      if (caption === "total")
+        announce(t("tape.announceTotal", { total: subtotal }));
+    };
+    return store.subscribe(({ state }, { state: before }) => {
+      if (state.finished === before.finished) return;
+      const wasEditing = before.draft?.mode === "edit";
+      setTimeout(() => announceTotal(wasEditing ? before : state), DELAY_MS);
+    });
+  }, [store, format]);
 };

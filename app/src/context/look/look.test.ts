@@ -63,7 +63,7 @@ function* drawnPairs(look) {
   yield solid("pressed Delete item", colors.negative, colors.border);
   yield solid("button", colors.onPrimary, colors.primary);
   yield solid("swiped Delete", colors.onPrimary, colors.negative);
-  const paperColors = paperThemeOf(look).colors;
+  const paperColors = paperThemeOf(look, { scaled: (size) => size }).colors;
   yield solid(
     "notice",
     paperColors.inverseOnSurface,

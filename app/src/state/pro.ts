@@ -33,10 +33,14 @@ export const lookChoiceFor = (
   };
 };
 
-export const numberFormatFor = (
+const numberFormatFor = (
   chosen: Settings["format"],
   isPro: boolean,
 ): NumberFormat => (isPro && chosen) || DEVICE_FORMAT;
+
+/** The user's own. A tape in a link has the sender's. */
+export const ownFormat = (): NumberFormat =>
+  numberFormatFor(useSettings.getState().format, useEntitlement.getState().pro);
 
 export const useNumberFormat = (): NumberFormat =>
   numberFormatFor(

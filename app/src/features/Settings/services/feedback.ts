@@ -5,19 +5,16 @@ import { writeClipboard } from "@/device/clipboard";
 import { openMailDraft } from "@/device/mail";
 import { useEntitlement } from "@/state/entitlement";
 import { showNotice } from "@/state/notices";
-import { numberFormatFor } from "@/state/pro";
+import { ownFormat } from "@/state/pro";
 import { useSettings } from "@/state/settings";
 import { t } from "@/translations/t";
 
 /** Holds nothing from a sheet, and nothing that tells one user from another. */
 const diagnosticText = (): string => {
   const { pro } = useEntitlement.getState();
-  const { mode, skinId, themeId, accent, sound, haptics, angle, format } =
+  const { mode, skinId, themeId, accent, sound, haptics, angle } =
     useSettings.getState();
-  const { grouping, decimalSep, groupSep, decimals } = numberFormatFor(
-    format,
-    pro,
-  );
+  const { grouping, decimalSep, groupSep, decimals } = ownFormat();
   const system =
     Platform.OS === "web" ? "web" : `${Platform.OS} ${Platform.Version}`;
   return [

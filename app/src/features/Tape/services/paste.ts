@@ -4,10 +4,10 @@ import { parsePaste } from "@paper-tape/common/format/parsePaste";
 import { readClipboard } from "@/device/clipboard";
 import { DEVICE_FORMAT } from "@/device/locale";
 import { showNotice } from "@/state/notices";
+import { ownFormat } from "@/state/pro";
 import { t } from "@/translations/t";
 
 import type { TapeControl } from "../hooks/useTape";
-import { ownFormat } from "./ownFormat";
 
 export const pasteText = ({ dispatch }: TapeControl, text: string): void => {
   const format = ownFormat();

@@ -16,10 +16,10 @@ import {
   showNotice,
   useNotice,
 } from "@/state/notices";
+import { ownFormat } from "@/state/pro";
 import { t } from "@/translations/t";
 
 import type { TapeControl } from "../hooks/useTape";
-import { ownFormat } from "./ownFormat";
 
 export const COMMAND_ICONS = {
   update: "refresh",

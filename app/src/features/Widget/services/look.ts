@@ -8,7 +8,7 @@ import { colord } from "colord";
 
 import { type Look, resolveLook } from "@/context/look/look";
 import { useEntitlement } from "@/state/entitlement";
-import { numberFormatFor } from "@/state/pro";
+import { ownFormat } from "@/state/pro";
 import { useSettings } from "@/state/settings";
 import { t } from "@/translations/t";
 
@@ -45,11 +45,11 @@ const toWidgetSkin = ({ colors, keypad }: Look): WidgetSkin => {
 export const currentLook = (): WidgetLook => {
   const settings = useSettings.getState();
   const isPro = useEntitlement.getState().pro;
-  const { mode, format } = settings;
+  const { mode } = settings;
   return {
     light: toWidgetSkin(resolveLook(settings, isPro, mode === "dark")),
     dark: toWidgetSkin(resolveLook(settings, isPro, mode !== "light")),
-    format: numberFormatFor(format, isPro),
+    format: ownFormat(),
     words: {
       subtotal: t("tape.subtotal"),
       total: t("tape.total"),

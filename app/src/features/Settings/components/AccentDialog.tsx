@@ -14,6 +14,11 @@ import { SkinPreview } from "./Previews";
 
 type PickerLibrary = typeof import("reanimated-color-picker");
 
+const colourIn = (typed: string): string | undefined => {
+  const hex = `#${typed.trim().replace(/^#/, "").toLowerCase()}`;
+  return isPickedAccent(hex) ? hex : undefined;
+};
+
 type PickerProps = {
   initialColour: string;
   /** Undefined while the typed text is no colour. */
@@ -29,15 +34,13 @@ const Picker: FC<PickerProps> = ({ initialColour, onChange }) => {
   const { choice } = useLookChoice();
   const [colour, setColour] = useState(initialColour);
   const [text, setText] = useState(initialColour);
-  const [isValid, setIsValid] = useState(true);
+  const isValid = colourIn(text) !== undefined;
 
   const handleText = (typed: string): void => {
-    const hex = `#${typed.trim().replace(/^#/, "").toLowerCase()}`;
-    const isColour = isPickedAccent(hex);
+    const hex = colourIn(typed);
     setText(typed);
-    setIsValid(isColour);
-    if (isColour) setColour(hex);
-    onChange(isColour ? hex : undefined);
+    if (hex) setColour(hex);
+    onChange(hex);
   };
 
   return (

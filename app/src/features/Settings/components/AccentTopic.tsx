@@ -11,7 +11,7 @@ import { useSettingsStyles } from "../styles/useSettingsStyles";
 import { AccentDialog } from "./AccentDialog";
 import { AccentPreview } from "./Previews";
 import { Tile } from "./Tile";
-import { Topic } from "./Topic";
+import { TileTopic } from "./TileTopic";
 
 export const AccentTopic: FC = () => {
   const styles = useSettingsStyles();
@@ -22,12 +22,8 @@ export const AccentTopic: FC = () => {
   const colour = accentOf(choice.accent).light;
 
   return (
-    <Topic icon="water-outline" title={t("settings.accent")}>
-      <View
-        role="radiogroup"
-        aria-label={t("settings.accent")}
-        style={styles.tiles}
-      >
+    <>
+      <TileTopic icon="water-outline" title={t("settings.accent")}>
         {ACCENTS.map(({ id }) => (
           <Tile
             key={id}
@@ -62,13 +58,13 @@ export const AccentTopic: FC = () => {
             </View>
           )}
         </Tile>
-      </View>
+      </TileTopic>
       {isPicking && (
         <AccentDialog
           initialColour={colour}
           onDismiss={() => setIsPicking(false)}
         />
       )}
-    </Topic>
+    </>
   );
 };

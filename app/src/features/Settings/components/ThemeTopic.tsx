@@ -1,5 +1,4 @@
 import type { FC } from "react";
-import { View } from "react-native";
 
 import { themeOf, THEMES } from "@/context/look/themes";
 import { useSettings } from "@/state/settings";
@@ -9,7 +8,7 @@ import { useLookChoice } from "../hooks/useLookChoice";
 import { useSettingsStyles } from "../styles/useSettingsStyles";
 import { ThemePreview } from "./Previews";
 import { Tile } from "./Tile";
-import { Topic } from "./Topic";
+import { TileTopic } from "./TileTopic";
 
 const THEME_IDS = [undefined, ...THEMES.map(({ id }) => id)];
 
@@ -24,28 +23,22 @@ export const ThemeTopic: FC = () => {
       : choice.accent;
 
   return (
-    <Topic icon="palette-swatch-outline" title={t("settings.theme")}>
-      <View
-        role="radiogroup"
-        aria-label={t("settings.theme")}
-        style={styles.tiles}
-      >
-        {THEME_IDS.map((id) => (
-          <Tile
-            key={id ?? "standard"}
-            label={t(`settings.themes.${id ?? "standard"}`)}
-            isSelected={id === choice.themeId}
-            isLocked={isLocked("themeId", id)}
-            onSelect={() =>
-              useSettings.change({ themeId: id, accent: accentWith(id) })
-            }
-            style={styles.themeTile}
-            testID={`theme-${id ?? "standard"}`}
-          >
-            <ThemePreview skinId="glass" themeId={id} accent={accentWith(id)} />
-          </Tile>
-        ))}
-      </View>
-    </Topic>
+    <TileTopic icon="palette-swatch-outline" title={t("settings.theme")}>
+      {THEME_IDS.map((id) => (
+        <Tile
+          key={id ?? "standard"}
+          label={t(`settings.themes.${id ?? "standard"}`)}
+          isSelected={id === choice.themeId}
+          isLocked={isLocked("themeId", id)}
+          onSelect={() =>
+            useSettings.change({ themeId: id, accent: accentWith(id) })
+          }
+          style={styles.themeTile}
+          testID={`theme-${id ?? "standard"}`}
+        >
+          <ThemePreview skinId="glass" themeId={id} accent={accentWith(id)} />
+        </Tile>
+      ))}
+    </TileTopic>
   );
 };

@@ -7,7 +7,7 @@ import { useLook } from "@/context/LookContext";
 
 import { useSettingsStyles } from "../styles/useSettingsStyles";
 
-type TopicProps = { icon: string; title: string; children: ReactNode };
+export type TopicProps = { icon: string; title: string; children: ReactNode };
 
 export const Topic: FC<TopicProps> = ({ icon, title, children }) => {
   const styles = useSettingsStyles();

@@ -38,13 +38,16 @@ const isOwn = ({ base, unanswered }: Sheet, digest: string): boolean =>
   digest === base?.digest || Boolean(unanswered?.includes(digest));
 
 /**
- * Whether the name or lines differ from the base. Its digest covers a format
- * too, which is a setting and no work to keep, so each likely one is tried.
+ * Whether the name or lines differ from the base. `ours` is the sheet's digest
+ * in the user's format. A format is no work to keep, so the link's is tried too.
  */
-const hasUnshared = (sheet: Sheet, formats: NumberFormat[]): boolean =>
-  formats.every(
-    (format) => digestOf(snapshotOf(sheet, format)) !== sheet.base?.digest,
-  );
+const hasUnshared = (
+  sheet: Sheet,
+  ours: string,
+  theirFormat: NumberFormat,
+): boolean =>
+  ours !== sheet.base?.digest &&
+  digestOf(snapshotOf(sheet, theirFormat)) !== sheet.base?.digest;
 
 /** `theirs` describes what the link holds. */
 export const statusOf = (
@@ -52,9 +55,10 @@ export const statusOf = (
   format: NumberFormat,
   theirs: { digest: string; format: NumberFormat },
 ): LinkStatus => {
-  if (digestOf(snapshotOf(sheet, format)) === theirs.digest) return "current";
+  const ours = digestOf(snapshotOf(sheet, format));
+  if (ours === theirs.digest) return "current";
   if (isOwn(sheet, theirs.digest)) return "behind";
-  return hasUnshared(sheet, [theirs.format, format]) ? "diverged" : "ahead";
+  return hasUnshared(sheet, ours, theirs.format) ? "diverged" : "ahead";
 };
 
 /** Sends the sheet to its link. Resolves to the other version on a conflict. */
@@ -119,7 +123,12 @@ export const loadFromLink = async (
 ): Promise<SheetStore | undefined> => {
   const before = sheet.getState();
   const needsCopy =
-    isCopyWanted || hasUnshared(before, [theirs.snapshot.format, format]);
+    isCopyWanted ||
+    hasUnshared(
+      before,
+      digestOf(snapshotOf(before, format)),
+      theirs.snapshot.format,
+    );
   const copy = needsCopy ? await keepCopy(sheet) : undefined;
   // Whatever was typed meanwhile is in no copy yet.
   if (sheet.getState().state.tape !== before.state.tape)

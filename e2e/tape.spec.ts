@@ -216,6 +216,35 @@ test("a pasted column is one step, and a bad line pastes nothing", async ({
   await expectResults(page, "");
 });
 
+test("reused rows show, name and edit their new lines, in reading order", async ({
+  page,
+}) => {
+  // The next lines pass a length at which more of the tape is folded away.
+  await paste(page, "1\n".repeat(246));
+  await expect(row(page, 246)).toBeInViewport();
+  await type(page, "2 + 3 + 4 + 5 + 6 + 7 = 8 + 9");
+  await expect(row(page, 255)).toBeInViewport({ ratio: 0.9 });
+  await expect(row(page, 254)).toHaveText("8.008.00");
+
+  const numbers = () =>
+    page
+      .getByTestId(/^row-\d+$/)
+      .evaluateAll((rows) => rows.map((row) => +row.dataset.testid.slice(4)));
+  await expect(async () => {
+    const found = await numbers();
+    expect(found.slice(-4)).toEqual([252, 253, 254, 255]);
+    expect(found).toEqual(found.toSorted((a, b) => a - b));
+  }).toPass();
+
+  await page
+    .getByRole("button", { name: "Line 251, + 6.00 gives 266.00" })
+    .click();
+  await type(page, "60 =");
+  await expect(resultOfRow(page, 251)).toHaveText("320.00");
+  await rowAction(page, 252, "delete");
+  await expect(row(page, 252)).toHaveText("=251 items320.00");
+});
+
 test("a full tape stays virtual, follows the entry and refuses one more line", async ({
   page,
 }) => {

@@ -5,6 +5,7 @@ import { TapeContext, type TapeControl } from "../hooks/useTape";
 import { useCalculatorStyles } from "../styles/useCalculatorStyles";
 import { KeyPanel } from "./KeyPanel";
 import { type OpenRowMenu, RowMenu } from "./RowMenu";
+import { TapeHint } from "./TapeHint";
 import { TapeList } from "./TapeList";
 
 type CalculatorProps = TapeControl & {
@@ -37,7 +38,10 @@ export const Calculator: FC<CalculatorProps> = ({
       <View style={isReadOnly ? styles.readOnly : styles.calculator}>
         <View style={styles.tapeSide}>
           {header}
-          <TapeList onMenu={handleMenu} />
+          <View style={styles.paper}>
+            <TapeList onMenu={handleMenu} />
+            {!isReadOnly && <TapeHint />}
+          </View>
         </View>
         {!isReadOnly && <KeyPanel />}
       </View>

@@ -1,74 +1,61 @@
 import { readoutOf } from "@paper-tape/common/share/screen";
-import { type FC, memo } from "react";
+import { createContext, type FC, memo, useMemo } from "react";
 import { Text, View } from "react-native";
 
 import { t } from "@/translations/t";
 
 import { useTapeValue } from "../hooks/useTape";
 import { useCalculatorStyles } from "../styles/useCalculatorStyles";
+import { Words } from "./Words";
 
 const CAPTIONS = { subtotal: t("tape.subtotal"), total: t("tape.total") };
 const LONG_ENTRY = 11;
 const VERY_LONG_ENTRY = 22;
 const LARGEST_SCALE = 1.5;
 
-type CaptionProps = {
-  kind: keyof typeof CAPTIONS;
-  editedNumber: number;
-  hasMemory: boolean;
-};
-
-const Caption = memo(function Caption({
-  kind,
-  editedNumber,
-  hasMemory,
-}: CaptionProps) {
-  const styles = useCalculatorStyles();
-
-  return (
-    <Text maxFontSizeMultiplier={LARGEST_SCALE} style={styles.caption}>
-      {editedNumber
-        ? t(`tape.editing.${kind}`, { number: String(editedNumber) })
-        : CAPTIONS[kind]}
-      {"  "}
-      {hasMemory && (
-        <Text style={styles.memory} testID="memory">
-          {t("tape.memory")}
-        </Text>
-      )}
-    </Text>
-  );
-});
+const CaptionContext = createContext("");
+const SubtotalContext = createContext("");
+const EntryContext = createContext("");
 
 type ReadoutProps = { hasMemory: boolean };
 
-export const Readout: FC<ReadoutProps> = ({ hasMemory }) => {
+type ReadoutFaceProps = ReadoutProps & {
+  unrounded: string;
+  isSubtotalAlarming: boolean;
+  isEntryAlarming: boolean;
+  isEntryLong: boolean;
+  isEntryVeryLong: boolean;
+};
+
+const ReadoutFace = memo(function ReadoutFace(face: ReadoutFaceProps) {
   const styles = useCalculatorStyles();
-  const { entry, caption, subtotal, editedNumber, unrounded, isAlarming } =
-    useTapeValue(readoutOf);
 
   return (
     <>
       <View style={styles.summary}>
-        <Caption
-          kind={caption}
-          editedNumber={editedNumber}
-          hasMemory={hasMemory}
-        />
+        <Text maxFontSizeMultiplier={LARGEST_SCALE} style={styles.caption}>
+          <Words of={CaptionContext} />
+          {"  "}
+          {face.hasMemory && (
+            <Text style={styles.memory} testID="memory">
+              {t("tape.memory")}
+            </Text>
+          )}
+        </Text>
         <Text
           maxFontSizeMultiplier={LARGEST_SCALE}
-          style={[styles.subtotal, isAlarming && styles.alarming]}
+          style={[styles.subtotal, face.isSubtotalAlarming && styles.alarming]}
           testID="subtotal"
         >
-          {subtotal}
+          <Words of={SubtotalContext} />
         </Text>
-        {unrounded !== "" && (
+        {face.unrounded !== "" && (
           <Text
             maxFontSizeMultiplier={LARGEST_SCALE}
             style={styles.unrounded}
             testID="unrounded"
           >
-            {unrounded}
+            {face.unrounded}
           </Text>
         )}
       </View>
@@ -76,14 +63,43 @@ export const Readout: FC<ReadoutProps> = ({ hasMemory }) => {
         maxFontSizeMultiplier={LARGEST_SCALE}
         style={[
           styles.entry,
-          entry.length > LONG_ENTRY && styles.longEntry,
-          entry.length > VERY_LONG_ENTRY && styles.veryLongEntry,
-          isAlarming && entry === subtotal && styles.alarming,
+          face.isEntryLong && styles.longEntry,
+          face.isEntryVeryLong && styles.veryLongEntry,
+          face.isEntryAlarming && styles.alarming,
         ]}
         testID="display"
       >
-        {entry}
+        <Words of={EntryContext} />
       </Text>
     </>
+  );
+});
+
+export const Readout: FC<ReadoutProps> = ({ hasMemory }) => {
+  const { entry, caption, subtotal, editedNumber, unrounded, isAlarming } =
+    useTapeValue(readoutOf);
+  const captionWords = useMemo(
+    () =>
+      editedNumber
+        ? t(`tape.editing.${caption}`, { number: String(editedNumber) })
+        : CAPTIONS[caption],
+    [caption, editedNumber],
+  );
+
+  return (
+    <CaptionContext value={captionWords}>
+      <SubtotalContext value={subtotal}>
+        <EntryContext value={entry}>
+          <ReadoutFace
+            hasMemory={hasMemory}
+            unrounded={unrounded}
+            isSubtotalAlarming={isAlarming}
+            isEntryAlarming={isAlarming && entry === subtotal}
+            isEntryLong={entry.length > LONG_ENTRY}
+            isEntryVeryLong={entry.length > VERY_LONG_ENTRY}
+          />
+        </EntryContext>
+      </SubtotalContext>
+    </CaptionContext>
   );
 };

@@ -7,10 +7,11 @@ import { t } from "@/translations/t";
 import { useRowIndex } from "../hooks/useRowIndex";
 import { useTapeValue } from "../hooks/useTape";
 import { RowButton, type RowControls } from "./RowButton";
-import { sourceHintOf } from "./RowFace";
-import { ResultContext } from "./RowResult";
+import { OperandContext, ResultContext, sourceHintOf } from "./RowFace";
 
 const GIVES = t("tape.gives");
+/** A figure longer than this shrinks, before it has to wrap. */
+const LONG_FIGURE = 20;
 
 const spokenLabelOf = (row: ScreenRow, index: number): string =>
   [
@@ -23,10 +24,7 @@ const spokenLabelOf = (row: ScreenRow, index: number): string =>
     .filter(Boolean)
     .join(", ");
 
-/**
- * The one part of a row that follows the tape. An edit changes only the results
- * of the rows below it, so a result reaches its text without redrawing the row.
- */
+/** The one part of a row that follows the tape. */
 export const RowBody: FC<RowControls> = (controls) => {
   const index = useRowIndex();
   const row = useTapeValue(
@@ -48,10 +46,18 @@ export const RowBody: FC<RowControls> = (controls) => {
   // it. Until then it stays as it was: reusing a row is cheaper than making one.
   const drawnRow = row ?? spokenRow;
   if (!drawnRow) return null;
-  const { result, isAlarming, ...parts } = drawnRow;
+  const { operand, result, ...parts } = drawnRow;
   return (
-    <ResultContext value={result}>
-      <RowButton {...parts} {...controls} spokenLabel={spokenLabel} />
-    </ResultContext>
+    <OperandContext value={operand}>
+      <ResultContext value={result}>
+        <RowButton
+          {...parts}
+          {...controls}
+          isOperandLong={operand.length > LONG_FIGURE}
+          isResultLong={result.length > LONG_FIGURE}
+          spokenLabel={spokenLabel}
+        />
+      </ResultContext>
+    </OperandContext>
   );
 };

@@ -1,11 +1,10 @@
 import { ERROR } from "@paper-tape/common/tape/value";
 import { memo } from "react";
-import { Pressable, View } from "react-native";
+import { Pressable } from "react-native";
 
 import { rightClickProps } from "@/device/rightClick";
 import { t } from "@/translations/t";
 
-import { useRowIndex } from "../hooks/useRowIndex";
 import { useTape } from "../hooks/useTape";
 import { useRowStyles } from "../styles/useRowStyles";
 import { RowFace, type RowParts } from "./RowFace";
@@ -13,54 +12,41 @@ import { UpdateButton } from "./UpdateButton";
 
 const SPOKEN_ACTIONS = [{ name: "longpress", label: t("tape.actions.more") }];
 
-export type RowControls = {
-  isSwiped: boolean;
-  onMenu: (index: number) => void;
-};
+export type RowControls = { onEdit: () => void; onMenu: () => void };
 
 type RowButtonProps = RowParts & RowControls & { spokenLabel: string };
 
 export const RowButton = memo(function RowButton({
   spokenLabel,
-  isSwiped,
+  onEdit,
   onMenu,
   ...row
 }: RowButtonProps) {
   const styles = useRowStyles();
-  const index = useRowIndex();
-  const { dispatch, isReadOnly } = useTape();
-
-  // A mouse swipe ends in a click, and a slow one in a long press.
-  const handleMenu = (): void => {
-    if (!isSwiped) onMenu(index);
-  };
-  const handlePress = (): void => {
-    if (row.kind === "total" || isReadOnly) handleMenu();
-    else if (!isSwiped) dispatch({ type: "tap", index });
-  };
+  const { isReadOnly } = useTape();
 
   return (
-    <View testID={`row-${index + 1}`}>
+    <>
       <Pressable
         role="button"
         aria-label={spokenLabel}
         accessibilityActions={SPOKEN_ACTIONS}
-        onAccessibilityAction={handleMenu}
-        onPress={handlePress}
-        onLongPress={handleMenu}
+        onAccessibilityAction={onMenu}
+        onPress={row.kind === "total" || isReadOnly ? onMenu : onEdit}
+        onLongPress={onMenu}
         style={({ pressed }) => [
           styles.row,
           row.kind === "total" && styles.totalRow,
           row.highlight && styles[row.highlight],
           pressed && styles.pressed,
         ]}
-        {...rightClickProps(handleMenu)}
+        {...rightClickProps(onMenu)}
       >
         <RowFace {...row} />
       </Pressable>
       {row.sourceNumber > 0 && row.sourceResult !== ERROR && !isReadOnly && (
-        <UpdateButton index={index} />
+        <UpdateButton />
       )}
-    </View>
+    </>
   );
 });

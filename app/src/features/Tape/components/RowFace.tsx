@@ -1,19 +1,26 @@
 import type { ScreenRow } from "@paper-tape/common/share/screen";
-import { memo } from "react";
+import { createContext, memo } from "react";
 import { Text, View } from "react-native";
 
 import { t } from "@/translations/t";
 
-import { LONG_FIGURE, useRowStyles } from "../styles/useRowStyles";
-import { RowResult } from "./RowResult";
+import { useRowStyles } from "../styles/useRowStyles";
+import { Words } from "./Words";
 
-export type RowParts = Omit<ScreenRow, "result" | "isAlarming">;
+export const OperandContext = createContext("");
+export const ResultContext = createContext("");
+
+/** All of a row but its two figures. Most lines have the same parts. */
+export type RowParts = Omit<ScreenRow, "operand" | "result"> & {
+  isOperandLong: boolean;
+  isResultLong: boolean;
+};
 
 /** For a carried line whose source has changed. */
 export const sourceHintOf = ({
   sourceNumber,
   sourceResult,
-}: RowParts): string =>
+}: Pick<ScreenRow, "sourceNumber" | "sourceResult">): string =>
   sourceNumber > 0
     ? t("tape.sourceChanged", {
         number: String(sourceNumber),
@@ -30,16 +37,23 @@ export const RowFace = memo(function RowFace(row: RowParts) {
         <Text style={styles.operator}>{row.operator}</Text>
         {row.label !== "" && <Text style={styles.label}>{row.label}</Text>}
         <Text
-          style={[
-            styles.operand,
-            row.operand.length > LONG_FIGURE && styles.longFigure,
-          ]}
+          style={[styles.operand, row.isOperandLong && styles.longFigure]}
           testID="row-operand"
         >
-          {row.operand}
+          <Words of={OperandContext} />
         </Text>
         {row.amount !== "" && <Text style={styles.amount}>({row.amount})</Text>}
-        <RowResult isTotal={row.kind === "total"} />
+        <Text
+          style={[
+            styles.result,
+            row.kind === "total" && styles.totalResult,
+            row.isResultLong && styles.longFigure,
+            row.isAlarming && styles.alarming,
+          ]}
+          testID="row-result"
+        >
+          <Words of={ResultContext} />
+        </Text>
       </View>
       {row.actsOn !== "" && <Text style={styles.actsOn}>{row.actsOn}</Text>}
       {row.reason !== "" && (

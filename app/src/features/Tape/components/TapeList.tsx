@@ -1,10 +1,6 @@
 import { LegendList, type LegendListRef } from "@legendapp/list/react-native";
-import { formatTyped } from "@paper-tape/common/format/formatNumber";
 import { rowCountOf } from "@paper-tape/common/tape/state";
 import { memo, useCallback, useRef } from "react";
-import { Text, View } from "react-native";
-
-import { t } from "@/translations/t";
 
 import { RowIndexContext } from "../hooks/useRowIndex";
 import { useTape, useTapeValue } from "../hooks/useTape";
@@ -23,7 +19,7 @@ type TapeListProps = { onMenu: (index: number) => void };
 /** Knows only how many rows there are. Each row reads its own line. */
 export const TapeList = memo(function TapeList({ onMenu }: TapeListProps) {
   const styles = useCalculatorStyles();
-  const { format, isReadOnly } = useTape();
+  const { isReadOnly } = useTape();
   const count = useTapeValue(rowCountOf);
   const list = useRef<LegendListRef>(null);
   const { items, opening, handleResize, handleScroll } = useTapeScrolling(
@@ -42,37 +38,26 @@ export const TapeList = memo(function TapeList({ onMenu }: TapeListProps) {
   );
 
   return (
-    <View onLayout={handleResize} style={styles.paper}>
-      <LegendList
-        ref={list}
-        data={items}
-        keyExtractor={String}
-        renderItem={renderRow}
-        estimatedItemSize={ROW_HEIGHT}
-        drawDistance={2 * ROW_HEIGHT}
-        recycleItems
-        getItemType={typeOfItem}
-        getFixedItemSize={heightOfFold}
-        onScroll={handleScroll}
-        maintainVisibleContentPosition
-        {...opening}
-        alignItemsAtEnd={!isReadOnly}
-        maintainScrollAtEnd={!isReadOnly}
-        style={styles.list}
-        testID="tape"
-        // On the web the list is a plain element, which ignores testID.
-        data-testid="tape"
-      />
-      {count === 0 && !isReadOnly && (
-        <View style={styles.hintSlot}>
-          <Text style={styles.hint}>
-            {t("tape.hint", {
-              first: formatTyped("12.50", format),
-              second: formatTyped("3.20", format),
-            })}
-          </Text>
-        </View>
-      )}
-    </View>
+    <LegendList
+      ref={list}
+      data={items}
+      keyExtractor={String}
+      renderItem={renderRow}
+      estimatedItemSize={ROW_HEIGHT}
+      drawDistance={2 * ROW_HEIGHT}
+      recycleItems
+      getItemType={typeOfItem}
+      getFixedItemSize={heightOfFold}
+      onLayout={handleResize}
+      onScroll={handleScroll}
+      maintainVisibleContentPosition
+      {...opening}
+      alignItemsAtEnd={!isReadOnly}
+      maintainScrollAtEnd={!isReadOnly}
+      style={styles.list}
+      testID="tape"
+      // On the web the list is a plain element, which ignores testID.
+      data-testid="tape"
+    />
   );
 });

@@ -6,7 +6,7 @@ import Animated from "react-native-reanimated";
 import { useSwipe } from "../hooks/useSwipe";
 import { useTape } from "../hooks/useTape";
 import { useRowStyles } from "../styles/useRowStyles";
-import { RowBody } from "./RowBody";
+import { RowSlot } from "./RowSlot";
 import { SwipeActions } from "./SwipeActions";
 
 type TapeRowProps = { onMenu: (index: number) => void };
@@ -27,7 +27,7 @@ export const TapeRow = memo(function TapeRow({ onMenu }: TapeRowProps) {
       )}
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <Animated.View style={slide}>
-          <RowBody isSwiped={isSwiped} onMenu={onMenu} />
+          <RowSlot isSwiped={isSwiped} onMenu={onMenu} />
         </Animated.View>
       </GestureDetector>
     </>

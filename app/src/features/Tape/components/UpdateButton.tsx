@@ -3,14 +3,14 @@ import { Pressable, Text } from "react-native";
 
 import { t } from "@/translations/t";
 
+import { useRowIndex } from "../hooks/useRowIndex";
 import { useTape } from "../hooks/useTape";
 import { useRowStyles } from "../styles/useRowStyles";
 
-type UpdateButtonProps = { index: number };
-
 /** Brings a carried line up to date with its source. */
-export const UpdateButton: FC<UpdateButtonProps> = ({ index }) => {
+export const UpdateButton: FC = () => {
   const styles = useRowStyles();
+  const index = useRowIndex();
   const { dispatch } = useTape();
 
   return (

@@ -1,9 +1,9 @@
 import type { NumberFormat } from "@paper-tape/common/format/numberFormat";
 import type { TapeAction } from "@paper-tape/common/tape/reducer";
 import type { TapeState } from "@paper-tape/common/tape/state";
+import isEqual from "fast-deep-equal";
 import { createContext, use, useCallback } from "react";
 import type { StoreApi } from "zustand";
-import { shallow } from "zustand/shallow";
 import { useStoreWithEqualityFn } from "zustand/traditional";
 
 /** A store rather than a value, so that a key redraws only what it changed. */
@@ -40,5 +40,6 @@ export const useTapeValue = <Value>(
     ({ state }: { state: TapeState }) => select(state, format),
     [select, format],
   );
-  return useStoreWithEqualityFn(store, selectFromStore, shallow);
+  // Not zustand's `shallow`, which builds two Maps for every row on every key.
+  return useStoreWithEqualityFn(store, selectFromStore, isEqual);
 };

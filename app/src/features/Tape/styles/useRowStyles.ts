@@ -5,8 +5,6 @@ import { FONTS } from "@/context/fonts";
 
 export const ROW_HEIGHT = 44;
 export const SWIPE_WIDTH = 264;
-/** A figure longer than this shrinks, before it has to wrap. */
-export const LONG_FIGURE = 20;
 /** Below this width the keys leave the tape less than 270 px. */
 const NARROW_LANDSCAPE = 640;
 

@@ -8,7 +8,7 @@ import { ROW_HEIGHT } from "../styles/useRowStyles";
 import { useTape } from "./useTape";
 
 /** While folded, the list holds between half and one and a half of these. */
-const FOLD_ROWS = 200;
+const FOLD_ROWS = 100;
 const UNFOLD_MARGIN_ROWS = 20;
 
 const foldedCount = (count: number): number =>

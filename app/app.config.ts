@@ -11,7 +11,7 @@ const config: ExpoConfig = {
   name: "Paper Tape",
   slug: "paper-tape",
   scheme: "papertape",
-  version: "1.0.1",
+  version: "1.0.2",
   orientation: "default",
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
